@@ -1,0 +1,27 @@
+import { readFile, stat } from 'node:fs/promises';
+import { extname } from 'node:path';
+import { getSystemErrorMap } from 'node:util';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { readJson } from './json.js';
+
+const LARGEST_FILE_MB = 200;
+
+const READERS = { '.json': readJson, '.jsonl': readJson, '.ndjson': readJson };
+
+/**
+ * A file's `rows`, each with its `line` and a `record` or a `problem`, and perhaps a `note` for the
+ * summary. If nothing in it can be read, there is one `problem` instead.
+ */
+export async function readRows(file) {
+  let text;
+  try {
+    if ((await stat(file)).size > LARGEST_FILE_MB * 1e6)
+      return { problem: `larger than ${LARGEST_FILE_MB} MB; split it` };
+    text = legacyHookDecode(await readFile(file), 'utf-8');
+  } catch (error) {
+    return { problem: getSystemErrorMap().get(error.errno)?.[1] ?? error.message };
+  }
+  if (!text.trim()) return { rows: [] };
+  const read = READERS[extname(file).toLowerCase()] ?? readJson;
+  return read(text);
+}

@@ -1,0 +1,94 @@
+import { negotiate } from '@fastify/accept-negotiator';
+import etag from '@fastify/etag';
+import createError from 'http-errors';
+import { VIETLOTT_GAMES, vietnamDate } from '../../rules/index.js';
+import { createFeed } from '../feed/index.js';
+import * as schemas from './schemas.js';
+
+const { described, listOf, nothing, object, refusals } = schemas;
+
+// Phones always revalidate. A proxy may hold any answer, since any may be corrected, but only briefly.
+const CACHE_CONTROL = 'public, max-age=0, s-maxage=10, must-revalidate';
+const ENCODINGS = ['gzip'];
+const NOT_MODIFIED = { 304: nothing('The same as the ETag in If-None-Match') };
+
+const orEmpty = (schema) => ({ anyOf: [schema, { type: 'string', maxLength: 0 }] });
+
+export default async function feedRoutes(server, { store, clock, sample }) {
+  const feed = createFeed({ store, clock, sample });
+  await server.register(etag);
+
+  let stamp = {};
+  function httpDate() {
+    const second = Math.floor(clock.now() / 1000);
+    if (stamp.second !== second) stamp = { second, text: new Date(second * 1000).toUTCString() };
+    return stamp.text;
+  }
+
+  function send(request, reply, answer) {
+    const accepted = request.headers['accept-encoding'];
+    const compress = accepted !== undefined && negotiate(accepted, ENCODINGS) === 'gzip';
+    if (compress) reply.header('content-encoding', 'gzip');
+    reply.headers({
+      'content-type': 'application/json; charset=utf-8',
+      'cache-control': CACHE_CONTROL,
+      vary: 'accept-encoding',
+      etag: answer.etag,
+      date: httpDate(),
+    });
+    return compress ? answer.gzipped : answer.body;
+  }
+
+  server.get(
+    '/results',
+    {
+      schema: {
+        summary: "A region's results for a day",
+        querystring: object({ region: schemas.region, date: schemas.date }),
+        response: {
+          200: described('One for each station scheduled that day', listOf(schemas.drawResult)),
+          ...NOT_MODIFIED,
+          ...refusals,
+        },
+      },
+    },
+    async (request, reply) =>
+      send(request, reply, await feed.results(request.query.region, request.query.date)),
+  );
+
+  server.get(
+    '/vietlott',
+    {
+      schema: {
+        summary: 'The latest Vietlott draws on or before a date',
+        querystring: object({ game: orEmpty(schemas.game), date: orEmpty(schemas.date) }, ['game', 'date']),
+        response: {
+          200: described('At most one for each game', listOf(schemas.vietlottDraw)),
+          ...NOT_MODIFIED,
+          ...refusals,
+        },
+      },
+    },
+    async (request, reply) => {
+      const { game, date } = request.query;
+      const games = game ? [game] : Object.keys(VIETLOTT_GAMES);
+      return send(request, reply, await feed.vietlott(games, date || vietnamDate(clock.now())));
+    },
+  );
+
+  server.get(
+    '/health',
+    {
+      schema: {
+        summary: 'Whether the server is ready',
+        response: { 204: nothing("Date is the server's clock") },
+      },
+    },
+    async (request, reply) => {
+      await store.revision().catch((cause) => {
+        throw createError(503, 'The database is not answering', { cause });
+      });
+      return reply.code(204).headers({ 'cache-control': 'no-store', date: httpDate() }).send();
+    },
+  );
+}

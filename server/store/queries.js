@@ -1,0 +1,38 @@
+import { whenUnlocked } from './database.js';
+
+// Keeps a statement well within both databases' limits on parameters.
+const ROWS_PER_STATEMENT = 500;
+
+export function* inChunks(items) {
+  for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT) {
+    yield items.slice(start, start + ROWS_PER_STATEMENT);
+  }
+}
+
+export const recordsOf = async (query) =>
+  (await query.select('record').execute()).map(({ record }) => JSON.parse(record));
+
+/**
+ * Runs `work(transaction, count)` after advancing a counter. That first write is also a lock, on either
+ * database, so writers in every process take turns and each sees what the last one did.
+ */
+export const inTurn = (db, counter, work) =>
+  whenUnlocked(() =>
+    db.transaction().execute(async (transaction) => {
+      await transaction
+        .updateTable('counters')
+        .set((row) => ({ value: row('value', '+', 1) }))
+        .where('name', '=', counter)
+        .execute();
+      return work(transaction, await readCounter(transaction, counter));
+    }),
+  );
+
+export async function readCounter(db, name) {
+  const { value } = await db
+    .selectFrom('counters')
+    .select('value')
+    .where('name', '=', name)
+    .executeTakeFirst();
+  return Number(value);
+}

@@ -1,0 +1,97 @@
+import { isChange } from '../gate/refusal.js';
+import { decideResults, draftResult, resultKey } from '../gate/results.js';
+import { earlierVersions, keepEarlierVersions } from './history.js';
+import { inChunks, recordsOf } from './queries.js';
+
+// Every stored draw that the gate could need: those on the entries' dates, and those with their numbers.
+async function loadRelated(transaction, entries) {
+  const stored = new Map();
+  async function load(column, values) {
+    for (const chunk of inChunks([...new Set(values)].filter(Boolean))) {
+      const query = transaction
+        .selectFrom('results')
+        .select(['record', 'fingerprint'])
+        .where(column, 'in', chunk);
+      for (const { record, fingerprint } of await query.execute()) {
+        const result = JSON.parse(record);
+        stored.set(resultKey(result), { result, fingerprint });
+      }
+    }
+  }
+  await load(
+    'date',
+    entries.map(({ draft }) => draft?.date),
+  );
+  const withNewNumbers = entries.filter(
+    ({ key, fingerprint }) =>
+      stored.get(key)?.fingerprint !== fingerprint || stored.get(key).result.status !== 'complete',
+  );
+  await load(
+    'fingerprint',
+    withNewNumbers.map(({ fingerprint }) => fingerprint),
+  );
+  return stored;
+}
+
+const save = (transaction, changes) =>
+  transaction
+    .insertInto('results')
+    .values(
+      changes.map(({ result, fingerprint }) => ({
+        date: result.date,
+        station_id: result.stationId,
+        fingerprint,
+        record: JSON.stringify(result),
+      })),
+    )
+    .onConflict((clash) =>
+      clash.columns(['date', 'station_id']).doUpdateSet((row) => ({
+        fingerprint: row.ref('excluded.fingerprint'),
+        record: row.ref('excluded.record'),
+      })),
+    )
+    .execute();
+
+export function resultsStore(db, changeDraws) {
+  const results = () => db.selectFrom('results').orderBy('date').orderBy('station_id');
+
+  const getResult = async (stationId, date) =>
+    (await recordsOf(results().where('date', '=', date).where('station_id', '=', stationId)))[0] ?? null;
+
+  /** Puts submissions through the gate in one transaction, and gives the outcome of each. */
+  const publishResults = (submissions, { correction = false, fromFile = false, onProgress } = {}) =>
+    changeDraws(async (transaction, turn) => {
+      const entries = submissions.map((submission) => draftResult(submission, turn.now));
+      const stored = await loadRelated(
+        transaction,
+        entries.filter(({ draft }) => draft),
+      );
+      const outcomes = decideResults(entries, stored, { now: turn.now, correction, fromFile });
+      for (const chunk of inChunks(outcomes)) {
+        const changes = chunk.filter(isChange);
+        if (changes.length > 0) await save(transaction, changes);
+        await keepEarlierVersions(transaction, changes, resultKey, turn);
+        onProgress?.(chunk.length);
+      }
+      return outcomes;
+    });
+
+  /** The outcome of withdrawing a result, or null if it was never published. */
+  async function withdrawResult(stationId, date) {
+    if (!(await getResult(stationId, date))) return null;
+    const [outcome] = await publishResults([{ stationId, date, status: 'pending', prizes: [] }], {
+      correction: true,
+    });
+    return outcome;
+  }
+
+  return {
+    getResult,
+    publishResults,
+    withdrawResult,
+    resultsBetween: (first, last) =>
+      recordsOf(results().where('date', '>=', first).where('date', '<=', last)),
+    allResults: () => recordsOf(results()),
+    resultHistory: (stationId, date) => earlierVersions(db, resultKey({ stationId, date })),
+  };
+}

@@ -1,0 +1,65 @@
+import { isChange } from '../gate/refusal.js';
+import { decideVietlott, vietlottKey } from '../gate/vietlott.js';
+import { earlierVersions, keepEarlierVersions } from './history.js';
+import { inChunks, recordsOf } from './queries.js';
+
+const allDraws = (db) => recordsOf(db.selectFrom('vietlott_draws').orderBy('game').orderBy('draw_no'));
+
+const save = (transaction, changes) =>
+  transaction
+    .insertInto('vietlott_draws')
+    .values(
+      changes.map(({ result }) => ({
+        game: result.game,
+        draw_no: result.drawNo,
+        date: result.date,
+        record: JSON.stringify(result),
+      })),
+    )
+    .onConflict((clash) =>
+      clash.columns(['game', 'draw_no']).doUpdateSet((row) => ({
+        date: row.ref('excluded.date'),
+        record: row.ref('excluded.record'),
+      })),
+    )
+    .execute();
+
+export function vietlottStore(db, changeDraws) {
+  const publishVietlott = (submissions, { correction = false } = {}) =>
+    changeDraws(async (transaction, turn) => {
+      const outcomes = decideVietlott(submissions, await allDraws(transaction), {
+        now: turn.now,
+        correction,
+      });
+      for (const changes of inChunks(outcomes.filter(isChange))) {
+        await save(transaction, changes);
+        await keepEarlierVersions(transaction, changes, vietlottKey, turn);
+      }
+      return outcomes;
+    });
+
+  /** The outcome of withdrawing a draw, or null if there is none. */
+  const withdrawVietlott = (game, drawNo) =>
+    changeDraws(async (transaction, turn) => {
+      const isTheDraw = (row) => row.and({ game, draw_no: drawNo });
+      const [previous] = await recordsOf(transaction.selectFrom('vietlott_draws').where(isTheDraw));
+      if (!previous) return null;
+      const outcome = { change: 'withdrawn', previous };
+      await transaction.deleteFrom('vietlott_draws').where(isTheDraw).execute();
+      await keepEarlierVersions(transaction, [outcome], vietlottKey, turn);
+      return outcome;
+    });
+
+  async function latestVietlott(game, date) {
+    const upToDate = db.selectFrom('vietlott_draws').where('game', '=', game).where('date', '<=', date);
+    return (await recordsOf(upToDate.orderBy('date', 'desc').limit(1)))[0] ?? null;
+  }
+
+  return {
+    publishVietlott,
+    withdrawVietlott,
+    latestVietlott,
+    allVietlott: () => allDraws(db),
+    vietlottHistory: (game, drawNo) => earlierVersions(db, vietlottKey({ game, drawNo })),
+  };
+}
