@@ -2,9 +2,10 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import createError from 'http-errors';
 import { systemClock } from './clock.js';
+import deskPage from './desk/page.js';
 import { packageInfo } from './packageInfo.js';
 import feedRoutes from './routes/feed.js';
 import { inboxRoutes } from './routes/inbox.js';
@@ -41,7 +42,7 @@ export async function createServer({
   const server = Fastify({
     logger,
     // An address can hold a ticket's number.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy,
     bodyLimit: BODY_LIMIT,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -67,6 +68,7 @@ export async function createServer({
   await server.register(async (compressed) => {
     await compressed.register(compress, { globalDecompression: false });
     await compressed.register(operatorRoutes, { store, clock, operatorToken });
+    await compressed.register(deskPage);
     await compressed.register(webRoutes, { webDir });
     compressed.get('/openapi.json', { schema: { hide: true } }, async () => server.swagger());
   });

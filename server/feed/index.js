@@ -13,7 +13,7 @@ function prepare(records) {
   const json = JSON.stringify(records.filter(Boolean));
   const body = Buffer.from(json);
   // Copied, because zlib's output would pin a 16 kB buffer.
-  return { body, gzipped: Buffer.from(gzipSync(body)), etag: `W/"${hash('sha1', json, 'base64url')}"` };
+  return { body, gzipped: Buffer.from(gzipSync(body)), tag: `"${hash('sha1', json, 'base64url')}"` };
 }
 
 export function createFeed({ store, clock, sample }) {

@@ -1,7 +1,6 @@
 // JSON Lines, a JSON array, or a single record.
 import { printParseErrorCode, visit } from 'jsonc-parser';
-
-const LINE_BREAK = /\r\n|\r|\n/;
+import { splitLines } from './lines.js';
 
 function tryParse(text) {
   try {
@@ -52,8 +51,6 @@ export function readJson(text) {
   }
   if (/^\s*(\[|\{\s*[\r\n])/.test(text)) return { problem: locate(text).mistake };
   return {
-    rows: text
-      .split(LINE_BREAK)
-      .flatMap((line, index) => (line.trim() ? [toRow(index + 1, tryParse(line))] : [])),
+    rows: splitLines(text).flatMap((line, index) => (line.trim() ? [toRow(index + 1, tryParse(line))] : [])),
   };
 }

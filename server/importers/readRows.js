@@ -2,11 +2,16 @@ import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { getSystemErrorMap } from 'node:util';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { readCsv } from './csv.js';
 import { readJson } from './json.js';
 
 const LARGEST_FILE_MB = 200;
 
-const READERS = { '.json': readJson, '.jsonl': readJson, '.ndjson': readJson };
+const READERS = { '.csv': readCsv, '.tsv': readCsv, '.json': readJson, '.jsonl': readJson };
+
+// A pipe has no extension to go by.
+const readerFor = (file, text) =>
+  READERS[extname(file).toLowerCase()] ?? (/^\s*[[{]/.test(text) ? readJson : readCsv);
 
 /**
  * A file's `rows`, each with its `line` and a `record` or a `problem`, and perhaps a `note` for the
@@ -22,6 +27,5 @@ export async function readRows(file) {
     return { problem: getSystemErrorMap().get(error.errno)?.[1] ?? error.message };
   }
   if (!text.trim()) return { rows: [] };
-  const read = READERS[extname(file).toLowerCase()] ?? readJson;
-  return read(text);
+  return readerFor(file, text)(text);
 }

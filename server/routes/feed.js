@@ -1,5 +1,4 @@
 import { negotiate } from '@fastify/accept-negotiator';
-import etag from '@fastify/etag';
 import createError from 'http-errors';
 import { VIETLOTT_GAMES, vietnamDate } from '../../rules/index.js';
 import { createFeed } from '../feed/index.js';
@@ -16,7 +15,6 @@ const orEmpty = (schema) => ({ anyOf: [schema, { type: 'string', maxLength: 0 }]
 
 export default async function feedRoutes(server, { store, clock, sample }) {
   const feed = createFeed({ store, clock, sample });
-  await server.register(etag);
 
   let stamp = {};
   function httpDate() {
@@ -25,18 +23,18 @@ export default async function feedRoutes(server, { store, clock, sample }) {
     return stamp.text;
   }
 
-  function send(request, reply, answer) {
-    const accepted = request.headers['accept-encoding'];
-    const compress = accepted !== undefined && negotiate(accepted, ENCODINGS) === 'gzip';
-    if (compress) reply.header('content-encoding', 'gzip');
+  function send(request, reply, { body, gzipped, tag }) {
     reply.headers({
-      'content-type': 'application/json; charset=utf-8',
       'cache-control': CACHE_CONTROL,
       vary: 'accept-encoding',
-      etag: answer.etag,
+      etag: `W/${tag}`,
       date: httpDate(),
     });
-    return compress ? answer.gzipped : answer.body;
+    if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send();
+    reply.header('content-type', 'application/json; charset=utf-8');
+    if (negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS) !== 'gzip') return body;
+    reply.header('content-encoding', 'gzip');
+    return gzipped;
   }
 
   server.get(

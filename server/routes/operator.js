@@ -1,6 +1,7 @@
 // Everything registered here is behind the operator's token.
 import { hash, timingSafeEqual } from 'node:crypto';
 import createError from 'http-errors';
+import deskRoutes from './desk.js';
 import { inboxReadingRoutes } from './inbox.js';
 import publishingRoutes from './publishing.js';
 import { refusals } from './schemas.js';
@@ -11,7 +12,7 @@ const WRONG_TOKENS_PER_MINUTE = 60;
 // Digests have one length, so comparing them reveals nothing about the token's.
 const digest = (token) => hash('sha256', token, 'buffer');
 
-export default async function operatorRoutes(server, { store, operatorToken }) {
+export default async function operatorRoutes(server, { store, clock, operatorToken }) {
   const wrongTokens = server.createRateLimit({ max: WRONG_TOKENS_PER_MINUTE, timeWindow: '1 minute' });
 
   async function requireToken(request, reply) {
@@ -39,4 +40,5 @@ export default async function operatorRoutes(server, { store, operatorToken }) {
 
   await server.register(publishingRoutes, { store });
   await server.register(inboxReadingRoutes, { store });
+  await server.register(deskRoutes, { store, clock });
 }
