@@ -1,0 +1,47 @@
+import { area, aspect, enclose, pad, turn } from '../boxes.js';
+import { cutView } from '../prepare/picture.js';
+import { applyTone } from '../prepare/tones.js';
+import { detectText } from './detectText.js';
+
+const SCOUTING_SIDES = [352, 704];
+const ENOUGH_LINES = 4;
+const FLIP_VOTERS = 8;
+
+const isLine = (box) => aspect(box) > 2;
+const sum = (values) => values.reduce((total, value) => total + value, 0);
+
+/** The slope that most of the text shares, give or take half a turn. */
+function commonAngle(lines) {
+  const parallelTo = (line) => lines.filter(({ angle }) => Math.abs(Math.sin(angle - line.angle)) < 0.2);
+  const length = (group) => sum(group.map(({ width }) => width));
+  const [largest] = lines.map(parallelTo).sort((a, b) => length(b) - length(a));
+  const component = (project) => sum(largest.map(({ angle, width }) => project(2 * angle) * width));
+  return Math.atan2(component(Math.sin), component(Math.cos)) / 2;
+}
+
+/** From -1 for a line that is surely upright to 1 for one that is surely upside down. */
+export async function flipVote({ flipClassifier }, picture, box) {
+  const part = { ...box, width: Math.min(box.width, 6 * box.height) };
+  const flipped = async (view) => (await flipClassifier(applyTone(cutView(picture, view, 192, 48)))).data[1];
+  return (await flipped(part)) - (await flipped(turn(part, 2)));
+}
+
+/** The box round all the text in the photo, the way up that it reads; null when there is none. */
+export async function findTicket(models, picture) {
+  let boxes;
+  for (const side of SCOUTING_SIDES) {
+    boxes = await detectText(models, picture, picture.whole, { side });
+    if (boxes.filter(isLine).length >= ENOUGH_LINES) break;
+  }
+  const lines = boxes.filter(isLine).sort((a, b) => area(b) - area(a));
+  if (lines.length === 0) return null;
+
+  const angle = commonAngle(lines);
+  let votes = 0;
+  for (const line of lines
+    .filter((box) => Math.abs(Math.sin(box.angle - angle)) < 0.3)
+    .slice(0, FLIP_VOTERS)) {
+    votes += Math.sign(Math.cos(line.angle - angle)) * (await flipVote(models, picture, line));
+  }
+  return pad(enclose(boxes, votes > 0 ? angle + Math.PI : angle), 0.15, 0.12);
+}

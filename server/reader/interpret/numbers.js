@@ -1,0 +1,18 @@
+import { keepOnly, leastCertainty } from './phrases.js';
+
+// The whole line, give or take a series letter; or a word of its own in a longer line.
+const ALONE = /(?<=^[-.,:/]?[A-Z]{0,2}[-.:]?)\d{5,6}(?=[-.,:/]?[A-Z]{0,2}[-.,:/]?$)/g;
+const AMONG_WORDS = /(?<=^|[A-Z] ?|\d{4} )\d{6}(?=$| ?[A-Z]| \d{1,2}[-/.])/g;
+
+/** Runs of five or six digits that could be the ticket's number. */
+export function numbersIn(line) {
+  const unspaced = keepOnly(line, /\S/);
+  const [source, pattern] = unspaced.text.match(ALONE) ? [unspaced, ALONE] : [line, AMONG_WORDS];
+  return [...source.text.matchAll(pattern)].map(({ 0: value, index }) => ({
+    value,
+    certainty: leastCertainty(source, index, index + value.length),
+  }));
+}
+
+/** What 10.000đ or 2.000.000.000đ become when their dots are missed. */
+export const looksLikeMoney = (digits) => /^\d?[125]0000\d?$|^0000\d{1,2}$/.test(digits);

@@ -1,0 +1,110 @@
+// The search: read what is likeliest to matter, stop once the judge is satisfied, and look harder only
+// for the fields still in doubt.
+import { aspect, enclose, likeness, pad, turn } from './boxes.js';
+import { detectText } from './detect/detectText.js';
+import { findTicket } from './detect/findTicket.js';
+import { createPicture } from './prepare/picture.js';
+import { completions, joinRows, SECOND_LOOKS, spelledRows } from './read/secondLooks.js';
+import { Transcript } from './read/transcript.js';
+
+// No one scale finds everything: seen large, the big number dissolves into the microtext inside it.
+const COARSE = { side: 256 };
+const FINE = { side: 480 };
+const LATER_PASSES = [
+  { side: 176 },
+  { side: 352, tone: 'green' },
+  { side: 704 },
+  { side: 224, tone: 'green' },
+];
+const PROMINENT_BOXES = 9;
+
+const tallestFirst = (boxes) => boxes.toSorted((a, b) => b.height - a.height);
+const isNumberShaped = (box) => aspect(box) > 2.4 && aspect(box) < 10;
+const isTicketShaped = (frame) => aspect(frame) > 1.4 && aspect(frame) < 2.6;
+
+async function lookAgain(transcript, depth) {
+  for (const [field, { isLead, views }] of Object.entries(SECOND_LOOKS)) {
+    const leads = transcript.lines.filter((line) => !line.view && isLead(line));
+    for (const view of views.slice(0, depth)) {
+      for (const { box } of leads) if (transcript.doubts(field)) await transcript.read(box, view);
+    }
+  }
+}
+
+async function mendFragments(transcript) {
+  const detected = transcript.lines.filter(({ view, box }) => !view && !box.isMended && !box.isColumn);
+  const legible = detected.filter(({ text }) => text.length > 0).map(({ box }) => box);
+  const forNumber = transcript.doubts('number')
+    ? [...spelledRows(detected), ...detected.flatMap(completions)]
+    : [];
+  for (const box of [...forNumber, ...joinRows(legible, 0.8)]) {
+    if (!transcript.isFinished) await transcript.read({ ...box, isMended: true });
+  }
+}
+
+async function readUntilSure(transcript, boxes, angle) {
+  const lines = tallestFirst(boxes.filter((box) => aspect(box) > 2.4));
+  const words = boxes.filter((box) => aspect(box) > 1.2 && aspect(box) <= 2.4);
+  for (const box of [...lines, ...words]) {
+    if (transcript.isFinished) return;
+    await transcript.readDetected(box, angle);
+    await lookAgain(transcript, 1);
+  }
+  await mendFragments(transcript);
+  await lookAgain(transcript, 2);
+}
+
+async function firstPass(transcript, frame) {
+  const { models, picture } = transcript;
+  const fine = await detectText(models, picture, frame, FINE);
+  const coarse = await detectText(models, picture, frame, COARSE);
+  const boxes = [...fine, ...coarse.filter((box) => !fine.some((other) => likeness(box, other) > 0.72))];
+  // These are read however sure the first of them make us: a second ticket's number would be among them.
+  const prominent = tallestFirst(boxes.filter(isNumberShaped));
+  for (const box of isTicketShaped(frame) ? prominent.slice(0, PROMINENT_BOXES) : prominent) {
+    await transcript.readDetected(box, frame.angle);
+  }
+  await lookAgain(transcript, 1);
+  await readUntilSure(transcript, boxes, frame.angle);
+}
+
+/** The box round the lines that read as text, which leaves out the table's grain and finds a missed edge. */
+function refit(frame, lines) {
+  const legible = lines.filter(({ certainty }) => certainty.filter((share) => share > 0.9).length >= 4);
+  return legible.length < 4
+    ? frame
+    : pad(
+        enclose(
+          legible.map(({ box }) => box),
+          frame.angle,
+        ),
+        0.2,
+        0.2,
+      );
+}
+
+export async function transcribe(models, photo) {
+  const picture = createPicture(photo);
+  const transcript = new Transcript(models, picture);
+  let frame = await findTicket(models, picture);
+  if (!frame) return transcript;
+
+  await firstPass(transcript, frame);
+  if (
+    transcript.judgement.reading.doubtful.length === 3 &&
+    !transcript.lines.some((line) => line.lotteryWords.length > 0 || line.dates.length > 0)
+  ) {
+    frame = turn(frame, 2);
+    await firstPass(transcript, frame);
+  }
+  for (const pass of LATER_PASSES) {
+    if (transcript.isFinished) break;
+    frame = refit(frame, transcript.lines);
+    await readUntilSure(transcript, await detectText(models, picture, frame, pass), frame.angle);
+    await lookAgain(transcript, Infinity);
+  }
+  return transcript;
+}
+
+/** The reading of a decoded photo. */
+export const readTicket = async (models, photo) => (await transcribe(models, photo)).judgement.reading;
