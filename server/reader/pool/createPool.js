@@ -1,59 +1,53 @@
-import { Piscina } from 'piscina';
 import { refusal } from '../refusal.js';
+import { WorkerProcess } from './workerProcess.js';
 
-/**
- * Runs tasks on `workers` threads, with at most `queueLength` more waiting. The queue is kept here:
- * Piscina does not count abortable tasks against its own limit, and would end a warm worker to
- * abandon a task that is nearly done.
- */
-export function createPool({ filename, workerData, workers, queueLength, stuckAfterMs }) {
-  const piscina = new Piscina({ filename, workerData, minThreads: workers, maxThreads: workers });
-  // Piscina replaces a worker that dies while idle, but reports it as an event that would end the process.
-  piscina.on('error', (error) => process.emitWarning(error));
+/** Runs tasks on `size` processes of `file`, with at most `queueLength` more tasks waiting. */
+export async function createPool({ size, queueLength, ...processOptions }) {
+  const workers = Array.from({ length: size }, () => new WorkerProcess(processOptions));
+  const idle = [...workers];
   const waiting = new Set();
   let admitted = 0;
-  let running = 0;
 
-  async function takeTurn(signal) {
+  const close = () => Promise.all(workers.map((worker) => worker.close()));
+
+  function takeWorker(signal) {
     signal?.throwIfAborted();
-    if (running < workers) return void running++;
-    await new Promise((resolve, reject) => {
+    if (idle.length > 0) return idle.shift();
+    return new Promise((resolve, reject) => {
       waiting.add(resolve);
       signal?.addEventListener('abort', () => waiting.delete(resolve) && reject(signal.reason));
     });
   }
 
-  function passTurn() {
-    const [next] = waiting;
-    if (waiting.delete(next)) next();
-    else running--;
-  }
-
-  async function runOnWorker(task) {
+  async function runOn(worker, task) {
     try {
-      return await piscina.run(task, { signal: AbortSignal.timeout(stuckAfterMs) });
+      return await worker.run(task);
     } catch (cause) {
       throw refusal(503, 'The reader failed on this photo: try again', cause);
     } finally {
-      passTurn();
+      const [next] = waiting;
+      if (waiting.delete(next)) next(worker);
+      else idle.push(worker);
     }
   }
 
-  return {
-    /** `prepare` makes the task, once it has a place in the queue. */
-    async run(prepare, signal) {
-      if (admitted >= workers + queueLength) throw refusal(503, 'The reader is busy: try again shortly');
-      admitted++;
-      try {
-        const task = await prepare();
-        await takeTurn(signal);
-        return await runOnWorker(task);
-      } finally {
-        admitted--;
-      }
-    },
-    /** Runs `task` once on every worker, however long they take to start. */
-    warm: (task) => Promise.all(Array.from({ length: workers }, () => piscina.run(task))),
-    close: () => piscina.close(),
-  };
+  /** `prepare` makes the task once it is admitted. `signal` drops it unless a worker has already begun. */
+  async function run(prepare, signal) {
+    if (admitted >= size + queueLength) throw refusal(503, 'The reader is busy: try again shortly');
+    admitted++;
+    try {
+      const task = await prepare();
+      return await runOn(await takeWorker(signal), task);
+    } finally {
+      admitted--;
+    }
+  }
+
+  try {
+    await Promise.all(workers.map(({ ready }) => ready));
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { run, close, workers };
 }
