@@ -60,16 +60,18 @@ function jackpotsProblem({ name, hasBonus }, { jackpot1, jackpot2 }) {
   return isWhole(jackpot2, 1) ? null : 'jackpot2 must be a whole number of VND';
 }
 
+function tierProblem(tier, index) {
+  if (typeof tier?.name !== 'string' || !isWhole(tier.name.trim().length, 1, 40))
+    return `tier ${index + 1} needs a name of up to 40 characters`;
+  const field = ['winners', 'amount'].find((name) => !isWhole(tier[name], 0));
+  return field && `tier ${quote(tier.name)} needs a whole number as its ${field}`;
+}
+
 function tiersProblem({ game, tiers }) {
   const most = VIETLOTT_TIERS[game].length;
-  const isTier = (tier) =>
-    typeof tier?.name === 'string' &&
-    isWhole(tier.name.trim().length, 1, 40) &&
-    isWhole(tier.winners, 0) &&
-    isWhole(tier.amount, 0);
-  return Array.isArray(tiers) && isWhole(tiers.length, 1, most) && tiers.every(isTier)
-    ? null
-    : `tiers must be 1 to ${most} of { name, winners, amount }, with whole numbers`;
+  if (!Array.isArray(tiers) || !isWhole(tiers.length, 1, most))
+    return `tiers must be a list of 1 to ${most} { name, winners, amount }`;
+  return tiers.map(tierProblem).find(Boolean);
 }
 
 function drawProblem(draw, now) {

@@ -1,6 +1,6 @@
 // A table with one draw to a row, as spreadsheets save it.
 import { parse } from 'csv-parse/sync';
-import { drawsOn, prizesProblem, stationsOn } from '../../rules/index.js';
+import { drawsOn, PRIZE_TABLES, stationsOn } from '../../rules/index.js';
 import { groupBy } from '../gate/draw.js';
 import { quote } from '../gate/refusal.js';
 import { noNorthernDraw, shortfall } from '../gate/resultChecks.js';
@@ -8,21 +8,32 @@ import { csvOptions, findHeader } from './csvHeader.js';
 import { monthFirstRow, readDate } from './dates.js';
 import { splitCodes, splitNumbers } from './labels.js';
 import { splitLines } from './lines.js';
-import { restoreLostZeros } from './lostZeros.js';
+import { isShort, restoreLostZeros } from './lostZeros.js';
 import { namesTheNorth, stationNamed } from './stations.js';
 
 const NO_HEADER =
   'no header row found. A table needs columns for the date, the station and each prize, such as ' +
   '"date,station,special,prize1,…", and a workbook must be saved as "CSV UTF-8"';
+const CUT_OFF =
+  'the file ends in a short number and may be cut off; if it is whole, end it with a line break';
 
-// ="0556" and '0556 are how a spreadsheet is told to keep zeros; 556.0 is a number that lost them.
+// ="0556" and '0556 are how a spreadsheet is told to keep zeros. 556.0 and 8.559 are numbers that lost them.
 const KEPT_AS_TEXT = /^(?:="(.*)"|'(.*))$/;
 const NUMERIC = /^(\d+)(?:\.0)?$/;
+const WITH_THOUSANDS = /^([1-9]\d{0,2})[.,\s](\d{3})$/;
 
-function readPrizeCell(text) {
-  const numeric = NUMERIC.exec(text);
-  if (numeric) return { numbers: [numeric[1]], wasNumeric: true };
-  return { numbers: splitNumbers(text.replace(KEPT_AS_TEXT, '$1$2')) };
+function readPrizeCell(text, digits) {
+  // In a tier of three digits, "468,841" is two numbers.
+  const numeric = NUMERIC.exec(text) ?? (digits > 3 && WITH_THOUSANDS.exec(text));
+  if (numeric) return { numbers: [numeric.slice(1).join('')], wasNumeric: true };
+  return { numbers: /[a-z]/i.test(text) ? [text] : splitNumbers(text.replace(KEPT_AS_TEXT, '$1$2')) };
+}
+
+function readPrizeCells(cell, columns, region) {
+  return columns.map(({ tier, position }) => {
+    const digits = PRIZE_TABLES[region]?.tiers.find((rule) => rule.tier === tier)?.digits ?? 0;
+    return { tier, position, digits, ...readPrizeCell(cell(position), digits) };
+  });
 }
 
 function readRow({ line, record }, columns) {
@@ -31,14 +42,15 @@ function readRow({ line, record }, columns) {
   const stationText = cell(columns.station[0]);
   const isNorth = columns.station.length === 0 || namesTheNorth(stationText);
   const station = isNorth ? undefined : stationNamed(stationText);
+  const region = isNorth ? 'N' : station?.region;
   return {
     line,
     dateText,
     ...readDate(dateText),
     stationText,
     station,
-    region: isNorth ? 'N' : station?.region,
-    cells: columns.prizes.map(({ tier, position }) => ({ tier, position, ...readPrizeCell(cell(position)) })),
+    region,
+    cells: readPrizeCells(cell, columns.prizes, region),
     codes: splitCodes(columns.codes.map(cell).join(' ')),
     lastPosition: record.length - 1,
     overflows: record.slice(columns.names.length).some(Boolean),
@@ -68,8 +80,13 @@ function toRecord(row, whyNoZeros) {
   if (!region) return { problem: unknownStation(row, prizes) };
   const station = row.station ?? stationsOn('N', date)[0];
   if (!station) return { problem: noNorthernDraw(date) };
-  const malformed = whyNoZeros && prizesProblem(region, prizes);
-  if (malformed?.endsWith('digits')) return { problem: `${malformed}; no zero is added, as ${whyNoZeros}` };
+  const short = whyNoZeros && row.cells.find(isShort);
+  if (short) {
+    const { tier, numbers, digits } = short;
+    return {
+      problem: `${tier} number "${numbers[0]}" must be ${digits} digits; no zero is added, as ${whyNoZeros}`,
+    };
+  }
   return {
     record: { stationId: station.id, date, prizes, specialCodes: codes.length > 0 ? codes : undefined },
   };
@@ -120,21 +137,17 @@ export function readCsv(text) {
     return { problem: `${example} and the other dates look month first; write them all like 2026-12-31` };
   }
 
-  const { restored, whyNot } = restoreLostZeros(rows);
-  const results = rows.map((row) => ({ line: row.line, ...toRecord(row, whyNot) }));
   // A file cut off inside its last number looks like one that lost a zero there.
-  const last = rows.at(-1);
-  if (
-    lines.at(-1).trim() &&
-    restored.some(({ line, position }) => line === last.line && position === last.lastPosition)
-  ) {
-    results[results.length - 1] = {
-      line: last.line,
-      problem: 'the file ends in a short number and may be cut off; if it is whole, end it with a line break',
-    };
-  }
+  const unfinished = lines.at(-1).trim() ? rows.at(-1) : undefined;
+  const mayBeCutOff = unfinished?.cells.some(
+    (cell) => cell.position === unfinished.lastPosition && isShort(cell),
+  );
+  const { restored, whyNot } = restoreLostZeros(rows);
   return {
-    rows: results,
-    note: restored.length > 0 ? `leading zeros restored in ${restored.length} cells` : null,
+    rows: rows.map((row) => ({
+      line: row.line,
+      ...(mayBeCutOff && row === unfinished && !whyNot ? { problem: CUT_OFF } : toRecord(row, whyNot)),
+    })),
+    note: restored > 0 ? `leading zeros restored in ${restored} cells` : null,
   };
 }

@@ -18,23 +18,21 @@ function toRow(line, { value, error }) {
     : { line, problem: 'expected a result with "stationId", or a Vietlott draw with "game"' };
 }
 
-// JSON.parse knows no lines, so this finds where each item of the outer array starts, or the first mistake.
-function locate(text) {
+// JSON.parse knows no lines, so this finds where each value at `depth` starts, and the first mistake.
+function locate(text, depth) {
   const lines = [];
   let mistake;
-  let inArray = false;
-  const item = (line) => {
-    lines.push(line + 1);
-    return false;
+  const onValue = (offset, length, line, column, path) => {
+    if (path().length === depth) lines.push(line + 1);
   };
   visit(
     text,
     {
-      onObjectBegin: (offset, length, line) => item(line),
-      onLiteralValue: (value, offset, length, line) => item(line),
-      onArrayBegin: (offset, length, line) => (inArray ? item(line) : (inArray = true)),
-      onError: (code, offset, length, line) => {
-        mistake ??= `line ${line + 1}: not valid JSON (${printParseErrorCode(code)})`;
+      onObjectBegin: onValue,
+      onArrayBegin: onValue,
+      onLiteralValue: (value, ...place) => onValue(...place),
+      onError: (code, offset, length, line, column) => {
+        mistake ??= `line ${line + 1}: not valid JSON at column ${column + 1} (${printParseErrorCode(code)})`;
       },
     },
     { disallowComments: true },
@@ -42,14 +40,16 @@ function locate(text) {
   return { lines, mistake };
 }
 
+const isJsonLines = (text) => !/^\s*\[/.test(text) && /^\{.*\}/m.test(text);
+
 export function readJson(text) {
-  const whole = tryParse(text);
-  if (!whole.error) {
-    const { lines } = locate(text);
-    const values = Array.isArray(whole.value) ? whole.value : [whole.value];
-    return { rows: values.map((value, index) => toRow(lines[index], { value })) };
+  const { value, error } = tryParse(text);
+  if (!error) {
+    const isList = Array.isArray(value);
+    const { lines } = locate(text, isList ? 1 : 0);
+    return { rows: (isList ? value : [value]).map((item, index) => toRow(lines[index], { value: item })) };
   }
-  if (/^\s*(\[|\{\s*[\r\n])/.test(text)) return { problem: locate(text).mistake };
+  if (!isJsonLines(text)) return { problem: locate(text, 0).mistake ?? `not valid JSON (${error.message})` };
   return {
     rows: splitLines(text).flatMap((line, index) => (line.trim() ? [toRow(index + 1, tryParse(line))] : [])),
   };

@@ -6,10 +6,11 @@ import { SERIES_CODES_LABEL, splitCodes, splitNumbers, TIER_LABEL, tierNamed } f
 import { splitLines } from './lines.js';
 import { stationNamed } from './stations.js';
 
-const LABELLED_LINE = new RegExp(`^${TIER_LABEL}[\\s.:)=]*([^a-z]*)$`);
+const LABELLED_LINE = new RegExp(`^${TIER_LABEL}[\\s.:)=]*((?:\\d.*)?)$`);
 const CODES_LINE = new RegExp(`^(?:${SERIES_CODES_LABEL}[\\s:]*)?((?:\\d\\d?[a-z]{2}\\b[\\s,;-]*)+)$`);
 const NUMBERS_LINE = /^\d[\d\s,;|\-–—]*$/;
-const DATE = /\b(\d\d?[-/.]\d\d?[-/.]\d{4}|\d{4}-\d\d-\d\d)\b/;
+const DATE = /\b(\d\d?[-/.]\d\d?[-/.]20\d\d|20\d\d-\d\d-\d\d)\b/;
+const DAY_AND_MONTH = /\b\d\d?\/\d\d?\b/;
 // A text message puts several tiers on one line.
 const NEXT_LABEL = new RegExp(`(?<=\\d\\d[,;. ] *)(?=(?! )${TIER_LABEL} *:)`);
 const LONGEST_NAME_IN_WORDS = 4;
@@ -32,7 +33,9 @@ function titleProblem(title, station, date) {
     ({ id, region }) => id !== station.id && !(region === 'N' && station.region === 'N'),
   );
   if (other) return `the text names ${other.name}, and this is ${station.name}`;
-  const named = readDate(DATE.exec(title)?.[0] ?? '').date;
+  const named = readDate(
+    DATE.exec(title)?.[0] ?? `${DAY_AND_MONTH.exec(title)?.[0]}/${date.slice(0, 4)}`,
+  ).date;
   return named && named !== date
     ? `the text is dated ${formatDate(named)}, and this draw is ${formatDate(date)}`
     : null;

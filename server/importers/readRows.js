@@ -26,6 +26,13 @@ export async function readRows(file) {
   } catch (error) {
     return { problem: getSystemErrorMap().get(error.errno)?.[1] ?? error.message };
   }
-  if (!text.trim()) return { rows: [] };
-  return readerFor(file, text)(text);
+  if (!text.trim()) return { problem: 'the file is empty' };
+  try {
+    const reading = readerFor(file, text)(text);
+    return reading.rows?.length === 0 ? { problem: 'the file has no results in it' } : reading;
+  } catch (error) {
+    // Absurd nesting overflows the stack, which should not stop the other files.
+    if (error instanceof RangeError) return { problem: `cannot be read (${error.message})` };
+    throw error;
+  }
 }

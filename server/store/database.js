@@ -2,10 +2,10 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect, SqliteDriver } from 'kysely';
 import { migrate } from './migrations.js';
 
-export const SQLITE_FILE = 'lottery.db';
+const SQLITE_FILE = 'lottery.db';
 
 const LOCK_WAIT_MS = 30_000;
 const LOCK_RETRY_MS = 50;
@@ -33,11 +33,24 @@ export async function whenUnlocked(attempt) {
   }
 }
 
+// A transaction takes its lock as it begins. libsql never resets a prepared statement that met a lock,
+// and such a statement would pin the connection to an old snapshot of the data.
+function sqliteDialect(database) {
+  class LockingDriver extends SqliteDriver {
+    async beginTransaction() {
+      database.exec('begin immediate');
+    }
+  }
+  return Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new LockingDriver({ database }),
+  });
+}
+
 async function openSqlite(dataDir) {
   const { default: Database } = await import('libsql');
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const database = new Database(join(dataDir, SQLITE_FILE));
-  const db = new Kysely({ dialect: new SqliteDialect({ database }) });
+  const db = new Kysely({ dialect: sqliteDialect(database) });
   return closeOnFailure(db, async () => {
     await whenUnlocked(() => database.exec('pragma journal_mode = wal; pragma synchronous = full'));
     // Kysely neither locks SQLite for a migration nor makes it atomic.

@@ -13,8 +13,8 @@ export const recordsOf = async (query) =>
   (await query.select('record').execute()).map(({ record }) => JSON.parse(record));
 
 /**
- * Runs `work(transaction, count)` after advancing a counter. That first write is also a lock, on either
- * database, so writers in every process take turns and each sees what the last one did.
+ * Runs `work(transaction, count)` after advancing a counter. Its row stays locked until the commit,
+ * so writers in every process take turns and each sees what the last one did.
  */
 export const inTurn = (db, counter, work) =>
   whenUnlocked(() =>

@@ -18,18 +18,13 @@ async function loadRelated(transaction, entries) {
       }
     }
   }
-  await load(
-    'date',
-    entries.map(({ draft }) => draft?.date),
-  );
-  const withNewNumbers = entries.filter(
-    ({ key, fingerprint }) =>
-      stored.get(key)?.fingerprint !== fingerprint || stored.get(key).result.status !== 'complete',
-  );
-  await load(
-    'fingerprint',
-    withNewNumbers.map(({ fingerprint }) => fingerprint),
-  );
+  const dates = entries.map(({ draft }) => draft.date);
+  await load('date', dates);
+  // Numbers that a complete draw already holds can be in no other.
+  const isHeld = ({ key, fingerprint }) =>
+    stored.get(key)?.fingerprint === fingerprint && stored.get(key).result.status === 'complete';
+  const newNumbers = entries.filter((entry) => !isHeld(entry)).map(({ fingerprint }) => fingerprint);
+  await load('fingerprint', newNumbers);
   return stored;
 }
 

@@ -73,10 +73,10 @@ export async function administer(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** A new empty database, as its `name`, `url` and a function to `drop` it. */
+/** A new empty database, as its `url` and a function to `drop` it. */
 export async function createDatabase() {
   const name = `lottery_test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);
   const url = Object.assign(new URL(await serverUrl), { pathname: name }).href;
-  return { name, url, drop: () => administer(`drop database ${name} with (force)`) };
+  return { url, drop: () => administer(`drop database ${name} with (force)`) };
 }

@@ -1,6 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createServer } from '../../createServer.js';
 import { openStore } from '../../store/index.js';
 import { THAT_EVENING } from './draws.js';
@@ -63,4 +64,16 @@ export async function testServer(t, { clock = stoppedClock(), ...options } = {})
     post: (url, payload, headers) => server.inject({ method: 'POST', url, payload, headers }),
     publish: ({ stationId, date, ...body }) => operator('PUT', `/results/${stationId}/${date}`, body),
   };
+}
+
+/** Repeats `check` until it passes. The limit only keeps a broken test from hanging. */
+export async function eventually(check) {
+  for (let triesLeft = 600; ; triesLeft--) {
+    try {
+      return await check();
+    } catch (error) {
+      if (triesLeft === 0) throw error;
+      await sleep(50);
+    }
+  }
 }
