@@ -44,5 +44,7 @@ export function tiersInDrawOrder(region) {
   return region === 'N' ? [...tiers.slice(0, -1).reverse(), tiers.at(-1)] : tiers;
 }
 
-/** Prizes are claimed within 30 days; counting the draw day as the first is never too late. */
-export const claimDeadline = (drawDate) => addDays(drawDate, 29);
+export const CLAIM_DAYS = 30;
+
+/** The last day to claim a prize. Counting the draw day as the first is never too late. */
+export const claimDeadline = (drawDate) => addDays(drawDate, CLAIM_DAYS - 1);

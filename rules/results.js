@@ -1,4 +1,7 @@
+import { DAY_MS } from './calendar.js';
 import { PRIZE_TABLES } from './prizes.js';
+import { drawPhase, drawWindow } from './schedule.js';
+import { getStation } from './stations.js';
 
 export const SERIES_CODE = /^\d{1,2}[A-Z]{2}$/;
 
@@ -31,4 +34,16 @@ export function resultStatus(region, prizes) {
   if (PRIZE_TABLES[region].tiers.every(({ tier, count }) => numbersOf(prizes, tier).length === count))
     return 'complete';
   return prizes.some(({ numbers }) => numbers.length > 0) ? 'live' : 'pending';
+}
+
+/** The instant from which a result that is still not complete counts as missing. */
+export const missingFrom = (region, date) => drawWindow(region, date).end + DAY_MS;
+
+/** What to tell people about a result: `upcoming`, `drawing`, `late`, `missing` or `complete`. */
+export function drawStage({ stationId, date, status }, now) {
+  if (status === 'complete') return 'complete';
+  const { region } = getStation(stationId);
+  const phase = drawPhase(region, date, now);
+  if (phase === 'after') return now < missingFrom(region, date) ? 'late' : 'missing';
+  return phase === 'during' || status === 'live' ? 'drawing' : 'upcoming';
 }

@@ -42,3 +42,6 @@ export const isValidTicket = (ticket, today) => Object.keys(ticketProblems(ticke
 /** Whether a photo's reading may go straight to a verdict. */
 export const isTrustedReading = (reading, today) =>
   reading.confidence >= CONFIDENT_READING && !reading.doubtful?.length && isValidTicket(reading, today);
+
+export const isSameTicket = (a, b) =>
+  a.number === b.number && a.stationId === b.stationId && a.drawDate === b.drawDate;

@@ -1,0 +1,9 @@
+import Constants from 'expo-constants';
+
+const DEVELOPMENT_PORT = 4000;
+
+// In development the server runs on the computer that serves the bundle.
+const developmentHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
+
+export const SERVER_URL =
+  process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') || `http://${developmentHost}:${DEVELOPMENT_PORT}`;

@@ -1,0 +1,56 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { addDays, drawPhase, REGIONS } from '../../../../rules';
+import { Button } from '../../components/Button';
+import { FeedStatus } from '../../components/FeedStatus';
+import { CONTENT, Screen, usePullToRefresh } from '../../components/Screen';
+import { links } from '../../config/links';
+import { useNow, useTexts, useToday } from '../../contexts/ServicesContext';
+import { useOpenLink } from '../../contexts/useOpenLink';
+import { useReply } from '../../contexts/useReply';
+import { SPACE, useColours } from '../../styles/theme';
+import { HomeHeader } from './HomeHeader';
+import { RegionSection } from './RegionSection';
+
+export function HomeScreen() {
+  const { t } = useTexts();
+  const { brand, ground } = useColours();
+  const { top } = useSafeAreaInsets();
+  const openLink = useOpenLink();
+  const today = useToday();
+  const isBeforeFirstDraw = drawPhase('S', today, useNow()) === 'before';
+  const states = [useReply('S', today), useReply('C', today), useReply('N', today)];
+  const pull = usePullToRefresh(() => Promise.all(states.map(({ refresh }) => refresh())));
+
+  return (
+    <Screen header={<View style={{ height: top, backgroundColor: brand }} />}>
+      <ScrollView refreshControl={<RefreshControl {...pull} />}>
+        <LinearGradient colors={[brand, brand, ground]} style={{ padding: SPACE.l, paddingBottom: 0 }}>
+          <HomeHeader />
+        </LinearGradient>
+        <View style={CONTENT}>
+          <FeedStatus states={states} />
+          {isBeforeFirstDraw && (
+            <Button
+              kind="secondary"
+              icon="calendar-outline"
+              label={t('home.yesterday')}
+              onPress={() => openLink(links.region('S', addDays(today, -1)))}
+            />
+          )}
+          {REGIONS.map((region, place) => (
+            <RegionSection key={region} region={region} date={today} state={states[place]} />
+          ))}
+          <Button
+            kind="quiet"
+            icon="refresh"
+            label={t('common.refresh')}
+            disabled={pull.refreshing}
+            onPress={pull.onRefresh}
+          />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
