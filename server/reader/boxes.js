@@ -19,6 +19,9 @@ export function turn(box, quarters) {
   return { ...box, ...size, angle: box.angle + quarters * QUARTER_TURN };
 }
 
+/** The box, read whichever way along it is nearer to `angle`. */
+export const facing = (box, angle) => (Math.cos(box.angle - angle) < 0 ? turn(box, 2) : box);
+
 /** Adds a margin on each side, measured in the box's heights. */
 export const pad = (box, along, across = 0) => ({
   ...box,

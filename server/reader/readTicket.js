@@ -1,8 +1,9 @@
 // The search: read what is likeliest to matter, stop once the judge is satisfied, and look harder only
 // for the fields still in doubt.
-import { aspect, enclose, likeness, pad, turn } from './boxes.js';
+import { aspect, likeness, pad } from './boxes.js';
 import { detectText } from './detect/detectText.js';
 import { findTicket } from './detect/findTicket.js';
+import { ticketFrame } from './detect/ticketFrame.js';
 import { createPicture } from './prepare/picture.js';
 import { completions, joinRows, SECOND_LOOKS, spelledRows } from './read/secondLooks.js';
 import { Transcript } from './read/transcript.js';
@@ -14,7 +15,7 @@ const LATER_PASSES = [
   { side: 176 },
   { side: 352, tone: 'green' },
   { side: 704 },
-  { side: 224, tone: 'green' },
+  { side: 224, tone: 'redInk' },
 ];
 const PROMINENT_BOXES = 9;
 
@@ -68,19 +69,10 @@ async function firstPass(transcript, frame) {
   await readUntilSure(transcript, boxes, frame.angle);
 }
 
-/** The box round the lines that read as text, which leaves out the table's grain and finds a missed edge. */
-function refit(frame, lines) {
-  const legible = lines.filter(({ certainty }) => certainty.filter((share) => share > 0.9).length >= 4);
-  return legible.length < 4
-    ? frame
-    : pad(
-        enclose(
-          legible.map(({ box }) => box),
-          frame.angle,
-        ),
-        0.2,
-        0.2,
-      );
+/** A frame round the lines that read as text, which leaves out the table's grain and takes in a missed edge. */
+function refit(frame, { picture, lines }) {
+  const legible = lines.flatMap(({ legibleBoxes }) => legibleBoxes);
+  return legible.length < 4 ? frame : pad(ticketFrame(picture, legible, frame.angle), 0.08, 0.04);
 }
 
 export async function transcribe(models, photo) {
@@ -90,16 +82,9 @@ export async function transcribe(models, photo) {
   if (!frame) return transcript;
 
   await firstPass(transcript, frame);
-  if (
-    transcript.judgement.reading.doubtful.length === 3 &&
-    !transcript.lines.some((line) => line.lotteryWords.length > 0 || line.dates.length > 0)
-  ) {
-    frame = turn(frame, 2);
-    await firstPass(transcript, frame);
-  }
   for (const pass of LATER_PASSES) {
     if (transcript.isFinished) break;
-    frame = refit(frame, transcript.lines);
+    frame = refit(frame, transcript);
     await readUntilSure(transcript, await detectText(models, picture, frame, pass), frame.angle);
     await lookAgain(transcript, Infinity);
   }

@@ -1,11 +1,14 @@
-import { area, aspect, enclose, pad, turn } from '../boxes.js';
+import { area, aspect, facing, turn } from '../boxes.js';
 import { cutView } from '../prepare/picture.js';
 import { applyTone } from '../prepare/tones.js';
+import { clearCharacters, readLine } from '../read/readLine.js';
 import { detectText } from './detectText.js';
+import { ticketFrame } from './ticketFrame.js';
 
 const SCOUTING_SIDES = [352, 704];
 const ENOUGH_LINES = 4;
 const FLIP_VOTERS = 8;
+const CLEAR_VOTE = 2;
 
 const isLine = (box) => aspect(box) > 2;
 const sum = (values) => values.reduce((total, value) => total + value, 0);
@@ -26,6 +29,21 @@ export async function flipVote({ flipClassifier }, picture, box) {
   return (await flipped(part)) - (await flipped(turn(part, 2)));
 }
 
+/** The classifier is quick but knows little of Vietnamese lettering, so reading both ways settles a close vote. */
+async function isUpsideDown(models, picture, lines) {
+  let votes = 0;
+  for (const line of lines) votes += await flipVote(models, picture, line);
+  if (Math.abs(votes) >= CLEAR_VOTE) return votes > 0;
+
+  const clarity = async (box) =>
+    clearCharacters(await readLine(models, picture, { ...box, width: Math.min(box.width, 7 * box.height) }));
+  for (const line of lines) {
+    votes += ((await clarity(turn(line, 2))) - (await clarity(line))) / 3;
+    if (Math.abs(votes) >= CLEAR_VOTE + 1) break;
+  }
+  return votes > 0;
+}
+
 /** The box round all the text in the photo, the way up that it reads; null when there is none. */
 export async function findTicket(models, picture) {
   let boxes;
@@ -37,11 +55,7 @@ export async function findTicket(models, picture) {
   if (lines.length === 0) return null;
 
   const angle = commonAngle(lines);
-  let votes = 0;
-  for (const line of lines
-    .filter((box) => Math.abs(Math.sin(box.angle - angle)) < 0.3)
-    .slice(0, FLIP_VOTERS)) {
-    votes += Math.sign(Math.cos(line.angle - angle)) * (await flipVote(models, picture, line));
-  }
-  return pad(enclose(boxes, votes > 0 ? angle + Math.PI : angle), 0.15, 0.12);
+  const parallel = lines.filter((box) => Math.abs(Math.sin(box.angle - angle)) < 0.3);
+  const voters = parallel.slice(0, FLIP_VOTERS).map((line) => facing(line, angle));
+  return ticketFrame(picture, boxes, (await isUpsideDown(models, picture, voters)) ? angle + Math.PI : angle);
 }

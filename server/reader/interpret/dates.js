@@ -1,5 +1,5 @@
 import { isDate } from '../../../rules/index.js';
-import { lettersOf } from './phrases.js';
+import { boxOf, leastCertainty, lettersOf } from './phrases.js';
 
 const YEAR = '(20[0-4]\\d)';
 const SEPARATOR = ' ?[-/.] ?';
@@ -19,7 +19,8 @@ function matches(line, pattern, cap = 1) {
   return [...text.matchAll(pattern)]
     .map(({ 1: day, 2: month, 3: year, indices }) => ({
       value: `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`,
-      certainty: Math.min(cap, ...indices.slice(1).flatMap((span) => line.certainty.slice(...span))),
+      certainty: Math.min(cap, ...indices.slice(1).map((span) => leastCertainty(line, ...span))),
+      box: boxOf(line, ...indices[0]),
       digits: day + month + year,
     }))
     .filter(({ value }) => isDate(value));
@@ -30,7 +31,9 @@ export function datesIn(line) {
   if (ANNIVERSARY.test(line.text)) return [];
   const dates = PATTERNS.flatMap((pattern) => matches(line, pattern));
   if (dates.length > 0 || !/\d ?[-/.] ?\d|NGAY/.test(line.text)) return dates;
-  return matches(line, LOOSE, LOOSE_CERTAINTY);
+  return matches(line, LOOSE, LOOSE_CERTAINTY).filter(
+    ({ digits }) => digits.length > 6 || !line.text.includes(digits),
+  );
 }
 
 /** Days of the week that the line names; 0 is Sunday. */

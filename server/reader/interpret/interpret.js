@@ -6,20 +6,20 @@ import { lettersOf } from './phrases.js';
 import { spelledNumbersIn } from './spelledNumbers.js';
 
 const LOTTERY_WORDS =
-  /XOSO|KIENTH|ENTHIET|K[QO]XS|XSKT|DACBIET|XS[A-Z]{2,3}G[UOD]?I|SOANXS|M[OD]NGAY|M[OD]THUONG/;
+  /XOSO|KIENTH|ENTHIET|K[QO]XS|XSKT|G.A.DACBIET|CHNUOC|LOINHA|XS[A-Z]{2,3}G[UOD]?I|SOANXS|M[OD]NGAY|M[OD]THUONG/;
 const PRIZE_ROW = /^GIAI(NHAT|NHI|BA|TU|NAM|SAU|BAY|TAM)$|^(GIAI|G)\.?[1-8]$/;
 
 /** All that one line says. Each sighting is `{ value, certainty, box }`. */
 export function interpretLine(line) {
-  const located = (sightings) => sightings.map((sighting) => ({ ...sighting, box: line.box }));
   const imprint = isImprint(line);
   return {
-    numbers: located([...numbersIn(line), ...spelledNumbersIn(line)]),
-    dates: located(datesIn(line)),
-    issuers: imprint ? [] : located(issuersIn(line)),
+    numbers: [...numbersIn(line), ...spelledNumbersIn(line)],
+    dates: datesIn(line),
+    issuers: imprint ? [] : issuersIn(line),
     weekdays: weekdaysIn(line),
     imprints: imprint ? [line.box] : [],
-    lotteryWords: lettersOf(line).text.match(LOTTERY_WORDS) ?? [],
+    lotteryWords: LOTTERY_WORDS.test(lettersOf(line).text) ? [{ box: line.box }] : [],
+    legibleBoxes: line.marks.filter(({ certainty }) => certainty > 0.9).length >= 4 ? [line.box] : [],
     prizeRows: line.text.replaceAll(' ', '').match(PRIZE_ROW)?.slice(0, 1) ?? [],
   };
 }
@@ -34,7 +34,8 @@ export function gatherEvidence(interpretedLines) {
     // The detector may cut the imprint's place name off into a box of its own.
     issuers: all('issuers').filter(({ box }) => !imprints.some((imprint) => overlap(imprint, box) > 0.7)),
     weekdays: all('weekdays'),
-    hasLotteryWords: all('lotteryWords').length > 0,
+    lotteryWords: all('lotteryWords'),
+    legibleBoxes: all('legibleBoxes'),
     prizeRows: new Set(all('prizeRows')).size,
   };
 }

@@ -1,7 +1,7 @@
 // An issuer is a Southern or Central station's id, or NORTH: Northern tickets name no station.
 import { distance } from 'fastest-levenshtein';
 import { STATIONS } from '../../../rules/index.js';
-import { findPhrase, leastCertainty, lettersOf, lettersOfName } from './phrases.js';
+import { boxOf, findPhrase, leastCertainty, lettersOf, lettersOfName } from './phrases.js';
 
 export const NORTH = 'north';
 
@@ -17,14 +17,18 @@ const CODES = ISSUERS.flatMap(({ id, smsCodes }) =>
   smsCodes.map((code) => ({ id, pattern: new RegExp(`(?<!K[QO])${code}(?=$|[^A-Z]|G[UOD]?I)`) })),
 );
 
-// Share of a full witness, by how the name stands in its line and by its misread letters.
-const WEIGHT_BY_SETTING = { titled: 1, alone: 0.9, passing: 0.5 };
-const WEIGHT_BY_ERRORS = [1, 0.88, 0.62];
+// Share of a full witness, by how the name stands in its line.
+const WEIGHT_BY_SETTING = { titled: 1, alone: 0.93, passing: 0.5 };
+
 const TITLE_WORDS = /(TH.?[IL1]?ET|T.IET|HIET|K[QO]XS|XSKT|XOSO)(TINH|TP|THANHPHO)?.?$/;
 // Addresses and printers give these as often as issuers do.
 const PLACE_NAMES = ['TPHCM', 'SAIGON', 'THUDO', 'HUE'];
 
-const toleranceFor = (name) => (name.length >= 9 ? 2 : Number(name.length >= 6));
+/** A name's weight with no letter misread, with one, and so on: a longer name survives more. */
+function weightsByErrors(name) {
+  if (name.length >= 9) return [1, 0.96, 0.7];
+  return name.length >= 6 ? [1, 0.85] : [1];
+}
 
 /** Where a name differs by one letter from another issuer's, as Kiên Giang does from Tiền Giang; else -1. */
 function tellingLetter({ id, name }) {
@@ -50,7 +54,7 @@ function namesIn(line) {
   // The title's own letters would pass for parts of Kiên Giang, Tiền Giang and Thừa Thiên Huế.
   const searched = letters.text.replace(/KIENTHIET/g, (title) => '#'.repeat(title.length));
   const found = NAMES.flatMap((entry) => {
-    const place = findPhrase(searched, entry.name, toleranceFor(entry.name));
+    const place = findPhrase(searched, entry.name, weightsByErrors(entry.name).length - 1);
     return place ? [{ ...entry, ...place }] : [];
   });
   const best = found.filter((match) => !found.some((other) => beats(other, match)));
@@ -59,10 +63,11 @@ function namesIn(line) {
     if (!setting) return [];
     const telling = TELLING_LETTERS.get(match.name);
     const isTold = telling < 0 || letters.text[match.start + telling] === match.name[telling];
-    const letterCertainty = telling < 0 ? 1 : isTold ? letters.certainty[match.start + telling] : 0.5;
+    const letterCertainty = telling < 0 ? 1 : isTold ? letters.marks[match.start + telling].certainty : 0.5;
     return {
       value: match.id,
-      certainty: WEIGHT_BY_SETTING[setting] * WEIGHT_BY_ERRORS[match.errors] * letterCertainty,
+      certainty: WEIGHT_BY_SETTING[setting] * weightsByErrors(match.name)[match.errors] * letterCertainty,
+      box: boxOf(letters, match.start, match.end),
       isPassing: setting === 'passing',
       isDistinctive: setting === 'titled' && match.errors === 0 && telling < 0,
     };
@@ -73,11 +78,21 @@ const codesIn = (line) =>
   CODES.flatMap(({ id, pattern }) => {
     const match = pattern.exec(line.text);
     if (!match) return [];
-    return { value: id, certainty: leastCertainty(line, match.index + 2, match.index + match[0].length) };
+    const [start, end] = [match.index, match.index + match[0].length];
+    return {
+      value: id,
+      certainty: leastCertainty(line, start + 'XS'.length, end),
+      box: boxOf(line, start, end),
+    };
   });
 
 /** The issuers that a line names, by name, alias or SMS code. */
 export const issuersIn = (line) => [...namesIn(line), ...codesIn(line)];
+
+const NAME_PARTS = new RegExp(NAMES.flatMap(({ name }) => [name.slice(0, 5), name.slice(-5)]).join('|'));
+
+/** Whether a line has the start or end of a name, so that a better look might give the rest. */
+export const hintsAtIssuer = (line) => NAME_PARTS.test(lettersOf(line).text);
 
 /** The printer's imprint, which names a place that is not the issuer. */
 export const isImprint = (line) =>

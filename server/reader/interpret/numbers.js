@@ -1,4 +1,4 @@
-import { keepOnly, leastCertainty } from './phrases.js';
+import { boxOf, keepOnly, leastCertainty } from './phrases.js';
 
 // The whole line, give or take a series letter; or a word of its own in a longer line.
 const ALONE = /(?<=^[-.,:/]?[A-Z]{0,2}[-.:]?)\d{5,6}(?=[-.,:/]?[A-Z]{0,2}[-.,:/]?$)/g;
@@ -11,6 +11,7 @@ export function numbersIn(line) {
   return [...source.text.matchAll(pattern)].map(({ 0: value, index }) => ({
     value,
     certainty: leastCertainty(source, index, index + value.length),
+    box: boxOf(source, index, index + value.length),
   }));
 }
 

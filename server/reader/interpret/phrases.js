@@ -1,6 +1,8 @@
-// A line is `{ text, certainty, box }`: capitals without accents, and a certainty for each character.
+// A line is `{ text, marks, box }`: capitals without accents, and for each character a mark with its
+// `certainty` and its `place` along the box.
 import { distance } from 'fastest-levenshtein';
 import { foldAccents } from '../../../rules/index.js';
+import { toPhoto } from '../boxes.js';
 
 const LOOK_ALIKE_LETTERS = { 0: 'O', 1: 'I', 5: 'S', 6: 'O' };
 
@@ -12,7 +14,7 @@ export const lettersOfName = (name) =>
 /** The line with only the characters that match `pattern`. */
 export function keepOnly(line, pattern) {
   const isKept = (_, index) => pattern.test(line.text[index]);
-  return { ...line, text: [...line.text].filter(isKept).join(''), certainty: line.certainty.filter(isKept) };
+  return { ...line, text: [...line.text].filter(isKept).join(''), marks: line.marks.filter(isKept) };
 }
 
 /** The line's letters alone, since spaces are read unreliably. A lone digit among letters is taken for one. */
@@ -21,7 +23,14 @@ export function lettersOf(line) {
   return keepOnly({ ...line, text }, /[A-Z]/);
 }
 
-export const leastCertainty = ({ certainty }, start, end) => Math.min(...certainty.slice(start, end));
+export const leastCertainty = ({ marks }, start, end) =>
+  Math.min(...marks.slice(start, end).map(({ certainty }) => certainty));
+
+/** The part of the line's box that these characters take up. */
+export function boxOf({ box, marks }, start, end) {
+  const [first, last] = [marks[start].place, marks[end - 1].place].map((place) => place * box.width);
+  return { ...box, ...toPhoto(box, (first + last) / 2, 0), width: last - first + box.height / 2 };
+}
 
 /** Where `phrase` is closest to a part of `text`, as `{ start, end, errors }`; null beyond `tolerance`. */
 export function findPhrase(text, phrase, tolerance) {

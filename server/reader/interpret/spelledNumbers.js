@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { lettersOf } from './phrases.js';
+import { boxOf, lettersOf } from './phrases.js';
 
 const DIGIT_WORDS = ['KHONG', 'MOT', 'HAI', 'BA', 'BON', 'NAM', 'SAU', 'BAY', 'TAM', 'CHIN'];
 const CERTAINTY_BY_ERRORS = [0.95, 0.85, 0.7];
@@ -13,7 +13,7 @@ function digitOf(word) {
 
 /** Every way to take `count` digit words in a row from `start`. */
 function parses(text, start, count, tolerance) {
-  if (count === 0) return [{ value: '', errors: 0 }];
+  if (count === 0) return [{ value: '', errors: 0, end: start }];
   return [2, 3, 4, 5].flatMap((length) => {
     const word = start + length <= text.length && digitOf(text.slice(start, start + length));
     if (!word || word.errors > tolerance) return [];
@@ -22,6 +22,7 @@ function parses(text, start, count, tolerance) {
     return parses(text, start + length, count - 1, tolerance - word.errors).map((rest) => ({
       value: word.digit + rest.value,
       errors: word.errors + rest.errors,
+      end: rest.end,
     }));
   });
 }
@@ -32,11 +33,19 @@ export const countDigitWords = (line) =>
 /** The number spelled out in six words, if the line can be read only one way. */
 export function spelledNumbersIn(line) {
   if (countDigitWords(line) < 4) return [];
-  const { text } = lettersOf(line);
-  const found = [...text].flatMap((_, start) => parses(text, start, 6, CERTAINTY_BY_ERRORS.length - 1));
-  const fewest = Math.min(...found.map(({ errors }) => errors));
-  const values = new Set(found.filter(({ errors }) => errors === fewest).map(({ value }) => value));
-  return values.size === 1
-    ? [{ value: [...values][0], certainty: CERTAINTY_BY_ERRORS[fewest], isSpelled: true }]
-    : [];
+  const letters = lettersOf(line);
+  const [best, ...others] = [...letters.text]
+    .flatMap((_, start) =>
+      parses(letters.text, start, 6, CERTAINTY_BY_ERRORS.length - 1).map((parse) => ({ ...parse, start })),
+    )
+    .sort((a, b) => a.errors - b.errors);
+  if (!best || others.some(({ value, errors }) => errors === best.errors && value !== best.value)) return [];
+  return [
+    {
+      value: best.value,
+      certainty: CERTAINTY_BY_ERRORS[best.errors],
+      box: boxOf(letters, best.start, best.end),
+      isSpelled: true,
+    },
+  ];
 }

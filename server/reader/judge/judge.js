@@ -3,6 +3,7 @@ import { NORTH } from '../interpret/issuers.js';
 import { judgeDate } from './judgeDate.js';
 import { judgeIssuer } from './judgeIssuer.js';
 import { judgeNumber } from './judgeNumber.js';
+import { judgeScene } from './judgeScene.js';
 import { finding, NOT_FOUND } from './tally.js';
 
 const HIGHEST_CONFIDENCE = 0.99;
@@ -18,17 +19,6 @@ function northernStation(issuer, date) {
   return station ? finding(station.id, Math.min(issuer.proof, date.proof)) : NOT_FOUND;
 }
 
-/** A results table lists many numbers of five digits; a ticket has only scraps of its own. */
-function isResultsTable({ numbers, prizeRows }) {
-  const listed = numbers.filter(
-    ({ value, certainty }) =>
-      value.length === 5 &&
-      certainty > 0.9 &&
-      !numbers.some((other) => other.value !== value && other.value.includes(value)),
-  );
-  return prizeRows >= 3 || new Set(listed.map(({ value }) => value)).size >= 4;
-}
-
 /** The `reading` that the evidence supports, and whether reading more of the photo is pointless (`isFinal`). */
 export function judge(evidence) {
   const issuer = judgeIssuer(evidence);
@@ -40,12 +30,11 @@ export function judge(evidence) {
   const isMismatched = drawDate.value && !isDrawDay(drawDate.value);
   const stationId = isNorthern ? northernStation(issuer, drawDate) : issuer;
 
-  const isTable = isResultsTable(evidence);
-  const isTicket = evidence.hasLotteryWords && !isTable;
+  const { isTable, isOneTicket } = judgeScene(evidence);
   const proofs = {
-    number: isTable ? Math.min(number.proof, 0.3) : number.proof,
-    stationId: isMismatched || !isTicket ? Math.min(stationId.proof, 0.5) : stationId.proof,
-    drawDate: drawDate.proof,
+    number: !isOneTicket ? Math.min(number.proof, 0.5) : number.proof,
+    stationId: isMismatched || !isOneTicket ? Math.min(stationId.proof, 0.5) : stationId.proof,
+    drawDate: isOneTicket ? drawDate.proof : Math.min(drawDate.proof, 0.5),
   };
   const doubtful = Object.keys(proofs).filter((field) => proofs[field] < 1);
   const reading = {
@@ -56,5 +45,9 @@ export function judge(evidence) {
     confidence: confidenceOf(Math.min(...Object.values(proofs))),
     doubtful,
   };
-  return { reading, isFinal: doubtful.length === 0 || isTable };
+  return {
+    reading,
+    isFinal:
+      doubtful.length === 0 || isTable || (number.isCrowded && Boolean(stationId.value && drawDate.value)),
+  };
 }

@@ -1,7 +1,10 @@
 // A print is one place on the ticket. Reading it again can confirm or split it, but never makes it two.
 import { overlap } from '../boxes.js';
 
-const SAME_PRINT = 0.3;
+const SAME_PRINT = 0.45;
+
+/** The strength of a print that was read clearly, and always alike. */
+export const FIRM = 0.75;
 
 export const sum = (values) => values.reduce((total, value) => total + value, 0);
 

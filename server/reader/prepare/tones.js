@@ -16,17 +16,26 @@ function stretch(values) {
   }
 }
 
-const grey = (blue, green, red) => (planes) => {
-  const size = planes.length / 3;
-  for (let index = 0; index < size; index++) {
-    planes[index] = blue * planes[index] + green * planes[size + index] + red * planes[2 * size + index];
-  }
-  stretch(planes.subarray(0, size));
-  planes.copyWithin(size, 0, size).copyWithin(2 * size, 0, size);
-};
+const grey =
+  (blue, green, red, base = 0) =>
+  (planes) => {
+    const size = planes.length / 3;
+    for (let index = 0; index < size; index++) {
+      planes[index] =
+        base + blue * planes[index] + green * planes[size + index] + red * planes[2 * size + index];
+    }
+    stretch(planes.subarray(0, size));
+    planes.copyWithin(size, 0, size).copyWithin(2 * size, 0, size);
+  };
 
 // Through one channel, ink of another colour stands out and a pattern of the same colour fades.
-const TONES = { colour: stretch, green: grey(0, 1, 0), red: grey(0, 0, 1), blue: grey(1, 0, 0) };
+const TONES = {
+  colour: stretch,
+  green: grey(0, 1, 0),
+  red: grey(0, 0, 1),
+  blue: grey(1, 0, 0),
+  redInk: grey(0, 0.6, -0.4, 102),
+};
 
 export function applyTone(view, tone = 'colour') {
   TONES[tone](view.planes);

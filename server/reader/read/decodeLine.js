@@ -8,10 +8,13 @@ export function symbolClasses(characters) {
   return SYMBOLS.map((symbol) => folded.flatMap((text, index) => (text === symbol ? [index] : [])));
 }
 
-/** The likeliest `text` in the recognizer's output, and the `certainty` of each of its characters. */
+/**
+ * The likeliest `text` in the recognizer's output, with a mark for each character: its `certainty`,
+ * and its `place` along the line from -0.5 to 0.5.
+ */
 export function decodeLine({ data, dims: [, steps, classCount] }, classes) {
   let text = '';
-  const certainty = [];
+  const marks = [];
   let previous = 0;
   for (let step = 0; step < steps; step++) {
     const shares = classes.map((members) =>
@@ -20,11 +23,11 @@ export function decodeLine({ data, dims: [, steps, classCount] }, classes) {
     const best = shares.indexOf(Math.max(...shares));
     if (best !== 0 && best !== previous) {
       text += SYMBOLS[best];
-      certainty.push(shares[best]);
+      marks.push({ certainty: shares[best], place: (step + 0.5) / steps - 0.5 });
     } else if (best !== 0) {
-      certainty.push(Math.max(certainty.pop(), shares[best]));
+      marks.at(-1).certainty = Math.max(marks.at(-1).certainty, shares[best]);
     }
     previous = best;
   }
-  return { text, certainty };
+  return { text, marks };
 }

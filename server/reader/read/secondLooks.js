@@ -1,5 +1,6 @@
 // Which lines deserve another look when a field is in doubt, and how.
 import { aspect, enclose, pad, toLocal, toPhoto } from '../boxes.js';
+import { hintsAtIssuer } from '../interpret/issuers.js';
 import { looksLikeMoney } from '../interpret/numbers.js';
 import { countDigitWords } from '../interpret/spelledNumbers.js';
 
@@ -9,7 +10,12 @@ function mayBeNumber(line) {
   const digits = digitsOf(line);
   const others = line.text.replace(/[\d ]/g, '');
   const isOtherFigure = looksLikeMoney(digits) || /\.[0O]{2}|\d[-/]\d|\d[A-Z]\d/.test(line.text);
-  return digits.length >= 3 && digits.length <= 8 && others.length <= 2 && !isOtherFigure;
+  return (
+    digits.length >= 3 + Math.min(1, others.length) &&
+    digits.length <= 8 &&
+    others.length <= 2 &&
+    !isOtherFigure
+  );
 }
 
 /** For each field: whether a line may hold it, and the views to try, likeliest to help first. */
@@ -19,6 +25,7 @@ export const SECOND_LOOKS = {
     views: [
       { along: 0.6, stretch: 0.75, tone: 'green' },
       { along: 0.3, across: -0.1, stretch: 1.25 },
+      { along: 0.4, across: -0.04, stretch: 0.9, tone: 'redInk' },
       { along: 0.4, across: 0.15, stretch: 0.6 },
       { along: 0.9, across: -0.08, stretch: 0.9, tone: 'blue' },
     ],
@@ -37,11 +44,12 @@ export const SECOND_LOOKS = {
     ],
   },
   stationId: {
-    isLead: (line) => line.issuers.length > 0 || /XS|THIET|SOAN|[GC].?ANG|INH\b/.test(line.text),
+    isLead: (line) => line.issuers.length > 0 || hintsAtIssuer(line) || /XS|THIET|SOAN/.test(line.text),
     views: [
       { along: 0.6, across: -0.06, stretch: 1.35 },
       { along: 0.4, across: 0.08, stretch: 1.1, tone: 'green' },
       { along: 3, across: -0.1, stretch: 1.6 },
+      { along: 1.2, across: 0.15, stretch: 1.7, tone: 'green' },
     ],
   },
 };
