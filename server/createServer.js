@@ -6,6 +6,7 @@ import Fastify, { LogController } from 'fastify';
 import createError from 'http-errors';
 import { systemClock } from './clock.js';
 import deskPage from './desk/page.js';
+import { drainOnClose } from './drain.js';
 import { packageInfo } from './packageInfo.js';
 import feedRoutes from './routes/feed.js';
 import { inboxRoutes } from './routes/inbox.js';
@@ -23,7 +24,7 @@ const OPENAPI = {
 // An error with a status was meant for the client. Any other could describe the database, so it is only logged.
 function sendError(error, request, reply) {
   const isUnexpected = !error.statusCode;
-  if (isUnexpected || error.cause)
+  if (isUnexpected || (error.statusCode >= 500 && error.cause))
     request.log.error({ err: error, route: request.routeOptions.url }, 'failed');
   reply.header('cache-control', 'no-store').send(isUnexpected ? createError(500) : error);
 }
@@ -50,6 +51,7 @@ export async function createServer({
     // A number sent as 56 rather than "56" may have lost its zeros, so types are never converted.
     ajv: { customOptions: { coerceTypes: false } },
   });
+  drainOnClose(server);
   server.setErrorHandler(sendError);
   server.setNotFoundHandler(async () => {
     throw createError(404, 'There is nothing at this address');

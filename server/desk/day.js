@@ -1,6 +1,7 @@
 // A day's work at the desk, with all that the page needs to know of the rules.
 import {
   addDays,
+  CLAIM_DAYS,
   drawPhase,
   drawWindow,
   formatDate,
@@ -17,7 +18,6 @@ import {
 import { scheduledResults } from '../feed/schedule.js';
 import { VIETLOTT_TIERS } from '../gate/vietlott.js';
 
-const CLAIM_DAYS = 30;
 const VIETLOTT_DUE_MS = 60 * MINUTE_MS;
 const MOST_URGENT_FIRST = ['overdue', 'drawing', 'upcoming', 'complete'];
 const STATE_IN_PHASE = { before: 'upcoming', during: 'drawing', after: 'overdue' };
