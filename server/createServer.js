@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import Fastify, { LogController } from 'fastify';
+import Fastify from 'fastify';
 import createError from 'http-errors';
 import { systemClock } from './clock.js';
 import deskPage from './desk/page.js';
@@ -22,13 +22,15 @@ const OPENAPI = {
 };
 
 // An error with a status was meant for the client. Any other could describe the database, so it is only logged.
-function sendError(error, request, reply) {
+const errorHandler = (logger) => (error, request, reply) => {
   const isUnexpected = !error.statusCode;
+  // The route is logged and the address is not, since that can hold a ticket's number.
   if (isUnexpected || (error.statusCode >= 500 && error.cause))
-    request.log.error({ err: error, route: request.routeOptions.url }, 'failed');
+    logger?.error(`${request.method} ${request.routeOptions.url} failed:`, error);
   reply.header('cache-control', 'no-store').send(isUnexpected ? createError(500) : error);
-}
+};
 
+/** The server, not yet listening. It logs only failures, and only if given a `logger` such as `console`. */
 export async function createServer({
   store,
   reader,
@@ -38,12 +40,9 @@ export async function createServer({
   webDir = DEFAULT_WEB_DIR,
   recognizePerMinute = 120,
   trustProxy = false,
-  logger = false,
+  logger,
 }) {
   const server = Fastify({
-    logger,
-    // An address can hold a ticket's number.
-    logController: new LogController({ disableRequestLogging: true }),
     trustProxy,
     bodyLimit: BODY_LIMIT,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -52,7 +51,7 @@ export async function createServer({
     ajv: { customOptions: { coerceTypes: false } },
   });
   drainOnClose(server);
-  server.setErrorHandler(sendError);
+  server.setErrorHandler(errorHandler(logger));
   server.setNotFoundHandler(async () => {
     throw createError(404, 'There is nothing at this address');
   });

@@ -47,7 +47,7 @@ export async function serve({ store, storeName, clock, port, host, sample }) {
       clock,
       sample,
       ...settings,
-      logger: { level: 'warn' },
+      logger: console,
     });
     const address = await listen(server, { port, host });
     closeWithGrace({ delay: SHUTDOWN_LIMIT_MS }, async ({ err }) => {

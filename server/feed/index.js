@@ -29,10 +29,11 @@ export function createFeed({ store, clock, sample }) {
     return value;
   }
 
+  // A sample has no `revision`, because it changes with the clock.
   async function answer(key, load, invent) {
     const revision = await store.revision();
     if (sample && (await remember('empty', revision, store.isEmpty))) return prepare(invent(clock.now()));
-    return remember(key, revision, () => load().then(prepare));
+    return remember(key, revision, async () => ({ ...prepare(await load()), revision }));
   }
 
   return {

@@ -15,14 +15,13 @@ const earlierVersions = (record) => ({
 });
 
 /** The record that an outcome leaves published, or else its refusal as an error. */
-function settle(request, outcome) {
+function settle(outcome) {
   if (!outcome) throw createError(404, 'Nothing is published for this draw');
   const { change, code, reason, result } = outcome;
   if (change === 'refused') {
     const advice = code === 'needs-correction' ? '. To change it, send correction: true' : '';
     throw createError(code === 'invalid' ? 422 : 409, reason + advice, { code });
   }
-  request.log.info({ ...request.params, change }, 'draw');
   return result;
 }
 
@@ -52,7 +51,7 @@ export default async function publishingRoutes(server, { store }) {
     async (request) => {
       const { status, updatedAt, correction, ...submission } = addressed(request.body, request.params);
       const [outcome] = await store.publishResults([submission], { correction });
-      return settle(request, outcome);
+      return settle(outcome);
     },
   );
 
@@ -65,8 +64,7 @@ export default async function publishingRoutes(server, { store }) {
         response: { 200: described('The result, now pending', schemas.drawResult) },
       },
     },
-    async (request) =>
-      settle(request, await store.withdrawResult(request.params.stationId, request.params.date)),
+    async (request) => settle(await store.withdrawResult(request.params.stationId, request.params.date)),
   );
 
   server.get(
@@ -95,7 +93,7 @@ export default async function publishingRoutes(server, { store }) {
       const { game, drawNo } = request.params;
       const { correction, ...submission } = addressed(request.body, { game, drawNo: Number(drawNo) });
       const [outcome] = await store.publishVietlott([submission], { correction });
-      return settle(request, outcome);
+      return settle(outcome);
     },
   );
 
@@ -109,7 +107,7 @@ export default async function publishingRoutes(server, { store }) {
       },
     },
     async (request, reply) => {
-      settle(request, await store.withdrawVietlott(request.params.game, Number(request.params.drawNo)));
+      settle(await store.withdrawVietlott(request.params.game, Number(request.params.drawNo)));
       return reply.code(204).send();
     },
   );

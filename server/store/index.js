@@ -32,6 +32,8 @@ export async function openStore({
     diagnostics: inbox(db, 'diagnostics', { clock, capacity: inboxCapacity }),
     /** A number that changes whenever any draw does, in this process or another. */
     revision: revision.current,
+    /** Answers at once, and so says no whenever the database would have to be asked. */
+    isAtRevision: revision.isKnownToBe,
     isEmpty: async () => (await isBare('results')) && isBare('vietlott_draws'),
     close: () => db.destroy(),
   };

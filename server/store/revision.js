@@ -6,15 +6,20 @@ const RECHECK_MS = 250;
 /** Follows the counter that every change to a draw advances, without a query for each request. */
 export function watchRevision(db) {
   let latest = null;
-  let askedAt = 0;
+  const isFresh = () => latest !== null && performance.now() - latest.askedAt <= RECHECK_MS;
+
+  function ask() {
+    const reading = { askedAt: performance.now() };
+    reading.promise = readCounter(db, 'draws').then((value) => (reading.value = value));
+    return reading;
+  }
+
   return {
     current() {
-      if (!latest || performance.now() - askedAt > RECHECK_MS) {
-        askedAt = performance.now();
-        latest = readCounter(db, 'draws');
-      }
-      return latest;
+      if (!isFresh()) latest = ask();
+      return latest.promise;
     },
+    isKnownToBe: (revision) => isFresh() && latest.value === revision,
     forget() {
       latest = null;
     },

@@ -186,7 +186,8 @@ test('a write waits for another process that holds SQLite, while reads go on', a
 test('without PostgreSQL a server fails rather than answer from memory, and then recovers', async (t) => {
   const place = await DATABASES.PostgreSQL(t);
   const name = new URL(place.databaseUrl).pathname.slice(1);
-  const { get, publish } = await testServer(t, { store: await testStore(t, place) });
+  const logger = { error: t.mock.fn() };
+  const { get, publish } = await testServer(t, { store: await testStore(t, place), logger });
   const results = () => get(`/results?region=S&date=${WEDNESDAY}`);
   await publish(CAN_THO);
   const { body } = await results();
@@ -197,6 +198,7 @@ test('without PostgreSQL a server fails rather than answer from memory, and then
   const failure = await results();
   assert.equal(failure.statusCode, 500);
   assert.doesNotMatch(failure.body, /lottery_test/);
+  assert.equal(logger.error.mock.calls.at(-1).arguments[0], 'GET /results failed:');
 
   await administer(`alter database ${name} allow_connections true`);
   await eventually(async () => assert.equal((await results()).body, body));
