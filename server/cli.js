@@ -27,7 +27,7 @@ function notEmpty(text) {
   return text;
 }
 
-const storeName = ({ data }) => (databaseUrl ? 'PostgreSQL, from DATABASE_URL' : resolve(data));
+const storeName = ({ data }) => (databaseUrl ? 'PostgreSQL at DATABASE_URL' : resolve(data));
 
 const open = (options) =>
   openStore({ dataDir: options.data, databaseUrl, clock }).catch((cause) => {
@@ -79,12 +79,13 @@ command('import <file...>', 'load results from JSON, JSON Lines or CSV files')
   .option('--replace', 'allow corrections to results that are already complete')
   .action(async (files, options) => {
     const { importFiles } = await import('./commands/import.js');
+    console.log(`Importing into ${storeName(options)}`);
     await runWithStore(options, (store) => importFiles(files, { store, replace: options.replace }));
   });
 
 command('export', 'print every result as JSON Lines that import reads back').action(async (options) => {
   const { exportResults } = await import('./commands/export.js');
-  await runWithStore(options, (store) => exportResults({ store }));
+  await runWithStore(options, (store) => exportResults({ store, storeName: storeName(options) }));
 });
 
 command('scan <photo...>', 'read tickets from photos and check them')

@@ -14,7 +14,7 @@ import {
 import { dateProblem, notStarted, sampleProblem, wrongDay } from './draw.js';
 import { quote } from './refusal.js';
 
-export const MOST_SERIES_CODES = 20;
+const MOST_SERIES_CODES = 20;
 
 export const noNorthernDraw = (date) => `the North does not draw on ${formatDate(date)}, for Tet`;
 

@@ -11,7 +11,7 @@ import { dateProblem, notStarted, sampleProblem, settleRepeats, wrongDay } from 
 import { conflict, invalid, needsCorrection, quote } from './refusal.js';
 
 export const BALLS_DRAWN = 6;
-export const HIGHEST_DRAW_NUMBER = 999_999;
+const HIGHEST_DRAW_NUMBER = 999_999;
 
 /** Each game's tiers, with one winner's share where it is fixed; the others share a jackpot. */
 export const VIETLOTT_TIERS = {

@@ -33,16 +33,22 @@ export async function whenUnlocked(attempt) {
   }
 }
 
-// A transaction takes its lock as it begins. libsql never resets a prepared statement that met a lock,
-// and such a statement would pin the connection to an old snapshot of the data.
 function sqliteDialect(database) {
-  class LockingDriver extends SqliteDriver {
+  class LibsqlDriver extends SqliteDriver {
+    // The lock is taken here because libsql never resets a prepared statement that met one, and such a
+    // statement would pin the connection to an old snapshot of the data.
     async beginTransaction() {
       database.exec('begin immediate');
     }
+
+    // libsql closes only once garbage is collected. Until then the main file, copied alone, would lack writes.
+    async destroy() {
+      database.exec('pragma wal_checkpoint(truncate)');
+      await super.destroy();
+    }
   }
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new LockingDriver({ database }),
+    createDriver: () => new LibsqlDriver({ database }),
   });
 }
 

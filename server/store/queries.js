@@ -12,6 +12,18 @@ export function* inChunks(items) {
 export const recordsOf = async (query) =>
   (await query.select('record').execute()).map(({ record }) => JSON.parse(record));
 
+/** Inserts rows, each replacing any stored row with the same `key` columns. */
+export async function upsert(db, table, key, rows) {
+  if (rows.length === 0) return;
+  const replacements = (row) =>
+    Object.fromEntries(Object.keys(rows[0]).map((column) => [column, row.ref(`excluded.${column}`)]));
+  await db
+    .insertInto(table)
+    .values(rows)
+    .onConflict((clash) => clash.columns(key).doUpdateSet(replacements))
+    .execute();
+}
+
 /**
  * Runs `work(transaction, count)` after advancing a counter. Its row stays locked until the commit,
  * so writers in every process take turns and each sees what the last one did.

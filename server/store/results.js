@@ -1,7 +1,7 @@
 import { isChange } from '../gate/refusal.js';
 import { decideResults, draftResult, resultKey } from '../gate/results.js';
 import { earlierVersions, keepEarlierVersions } from './history.js';
-import { inChunks, recordsOf } from './queries.js';
+import { inChunks, recordsOf, upsert } from './queries.js';
 
 // Every stored draw that the gate could need: those on the entries' dates, and those with their numbers.
 async function loadRelated(transaction, entries) {
@@ -28,24 +28,12 @@ async function loadRelated(transaction, entries) {
   return stored;
 }
 
-const save = (transaction, changes) =>
-  transaction
-    .insertInto('results')
-    .values(
-      changes.map(({ result, fingerprint }) => ({
-        date: result.date,
-        station_id: result.stationId,
-        fingerprint,
-        record: JSON.stringify(result),
-      })),
-    )
-    .onConflict((clash) =>
-      clash.columns(['date', 'station_id']).doUpdateSet((row) => ({
-        fingerprint: row.ref('excluded.fingerprint'),
-        record: row.ref('excluded.record'),
-      })),
-    )
-    .execute();
+const toRow = ({ result, fingerprint }) => ({
+  date: result.date,
+  station_id: result.stationId,
+  fingerprint,
+  record: JSON.stringify(result),
+});
 
 export function resultsStore(db, changeDraws) {
   const results = () => db.selectFrom('results').orderBy('date').orderBy('station_id');
@@ -64,7 +52,7 @@ export function resultsStore(db, changeDraws) {
       const outcomes = decideResults(entries, stored, { now: turn.now, correction, fromFile });
       for (const chunk of inChunks(outcomes)) {
         const changes = chunk.filter(isChange);
-        if (changes.length > 0) await save(transaction, changes);
+        await upsert(transaction, 'results', ['date', 'station_id'], changes.map(toRow));
         await keepEarlierVersions(transaction, changes, resultKey, turn);
         onProgress?.(chunk.length);
       }

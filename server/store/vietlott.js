@@ -1,28 +1,16 @@
 import { isChange } from '../gate/refusal.js';
 import { decideVietlott, vietlottKey } from '../gate/vietlott.js';
 import { earlierVersions, keepEarlierVersions } from './history.js';
-import { inChunks, recordsOf } from './queries.js';
+import { inChunks, recordsOf, upsert } from './queries.js';
 
 const allDraws = (db) => recordsOf(db.selectFrom('vietlott_draws').orderBy('game').orderBy('draw_no'));
 
-const save = (transaction, changes) =>
-  transaction
-    .insertInto('vietlott_draws')
-    .values(
-      changes.map(({ result }) => ({
-        game: result.game,
-        draw_no: result.drawNo,
-        date: result.date,
-        record: JSON.stringify(result),
-      })),
-    )
-    .onConflict((clash) =>
-      clash.columns(['game', 'draw_no']).doUpdateSet((row) => ({
-        date: row.ref('excluded.date'),
-        record: row.ref('excluded.record'),
-      })),
-    )
-    .execute();
+const toRow = ({ result }) => ({
+  game: result.game,
+  draw_no: result.drawNo,
+  date: result.date,
+  record: JSON.stringify(result),
+});
 
 export function vietlottStore(db, changeDraws) {
   const publishVietlott = (submissions, { correction = false } = {}) =>
@@ -32,7 +20,7 @@ export function vietlottStore(db, changeDraws) {
         correction,
       });
       for (const changes of inChunks(outcomes.filter(isChange))) {
-        await save(transaction, changes);
+        await upsert(transaction, 'vietlott_draws', ['game', 'draw_no'], changes.map(toRow));
         await keepEarlierVersions(transaction, changes, vietlottKey, turn);
       }
       return outcomes;

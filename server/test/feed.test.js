@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { checkTicket, DAY_MS, vietnamInstant } from '../../rules/index.js';
 import { draw, firstTiers, vietlottDraw, WEDNESDAY } from './support/draws.js';
-import { stoppedClock, testServer } from './support/setup.js';
+import { eventually, stoppedClock, temporaryFolder, testServer, testStore } from './support/setup.js';
 
 const SOUTH = `/results?region=S&date=${WEDNESDAY}`;
 const CAN_THO = draw('can-tho');
@@ -92,6 +92,31 @@ test("the Date header is the server's clock, and other origins may read it", asy
   }
   for (const { statusCode, headers } of health)
     assert.deepEqual([statusCode, headers['cache-control']], [204, 'no-store']);
+});
+
+test('over a socket, a repeated request gets what the route would give, and nothing stale', async (t) => {
+  const dataDir = await temporaryFolder(t);
+  const { server, get, publish, clock } = await testServer(t, { store: await testStore(t, { dataDir }) });
+  const address = await server.listen({ port: 0, host: '127.0.0.1' });
+  const fetched = (options) => fetch(address + SOUTH, options);
+  const canTho = async () => (await (await fetched()).json())[1].status;
+
+  for (const encoding of ['identity', 'gzip', 'identity']) {
+    clock.instant += DAY_MS;
+    const headers = { 'accept-encoding': encoding };
+    const expected = await get(SOUTH, headers);
+    const response = await fetched({ headers });
+    for (const [name, value] of Object.entries(expected.headers))
+      assert.equal(response.headers.get(name), value, name);
+    assert.equal(await response.text(), (await get(SOUTH)).body);
+    assert.equal((await fetched({ headers: { 'if-none-match': expected.headers.etag } })).status, 304);
+  }
+  assert.equal((await fetched({ method: 'POST' })).status, 404);
+
+  await publish(firstTiers(CAN_THO, 1));
+  assert.equal(await canTho(), 'live');
+  await (await testStore(t, { dataDir })).publishResults([CAN_THO]);
+  await eventually(async () => assert.equal(await canTho(), 'complete'));
 });
 
 test('Vietlott gives the latest draw on or before a date, for one game or both', async (t) => {

@@ -84,6 +84,12 @@ test('serve listens on loopback, logs no token or query, and finishes a request 
 
   const { code, stdout, stderr } = await stopped;
   assert.equal(code, 0);
+  const copy = await temporaryFolder(t);
+  await cp(join(place.dataDir, 'lottery.db'), join(copy, 'lottery.db'));
+  assert.equal(
+    (await (await testStore(t, { dataDir: copy })).getResult('can-tho', WEDNESDAY)).status,
+    'complete',
+  );
   assert.doesNotMatch(stdout + stderr, new RegExp(`${TOKEN}|654321`));
 });
 
