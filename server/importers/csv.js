@@ -1,14 +1,15 @@
 // A table with one draw to a row, as spreadsheets save it.
 import { parse } from 'csv-parse/sync';
-import { drawsOn, PRIZE_TABLES, stationsOn } from '../../rules/index.js';
+import { drawsOn, stationsOn } from '../../rules/index.js';
 import { groupBy } from '../gate/draw.js';
 import { quote } from '../gate/refusal.js';
 import { noNorthernDraw, shortfall } from '../gate/resultChecks.js';
 import { csvOptions, findHeader } from './csvHeader.js';
 import { monthFirstRow, readDate } from './dates.js';
-import { splitCodes, splitNumbers } from './labels.js';
+import { splitCodes } from './labels.js';
 import { splitLines } from './lines.js';
 import { isShort, restoreLostZeros } from './lostZeros.js';
+import { readPrizeCells } from './prizeCells.js';
 import { namesTheNorth, stationNamed } from './stations.js';
 
 const NO_HEADER =
@@ -16,25 +17,6 @@ const NO_HEADER =
   '"date,station,special,prize1,…", and a workbook must be saved as "CSV UTF-8"';
 const CUT_OFF =
   'the file ends in a short number and may be cut off; if it is whole, end it with a line break';
-
-// ="0556" and '0556 are how a spreadsheet is told to keep zeros. 556.0 and 8.559 are numbers that lost them.
-const KEPT_AS_TEXT = /^(?:="(.*)"|'(.*))$/;
-const NUMERIC = /^(\d+)(?:\.0)?$/;
-const WITH_THOUSANDS = /^([1-9]\d{0,2})[.,\s](\d{3})$/;
-
-function readPrizeCell(text, digits) {
-  // In a tier of three digits, "468,841" is two numbers.
-  const numeric = NUMERIC.exec(text) ?? (digits > 3 && WITH_THOUSANDS.exec(text));
-  if (numeric) return { numbers: [numeric.slice(1).join('')], wasNumeric: true };
-  return { numbers: /[a-z]/i.test(text) ? [text] : splitNumbers(text.replace(KEPT_AS_TEXT, '$1$2')) };
-}
-
-function readPrizeCells(cell, columns, region) {
-  return columns.map(({ tier, position }) => {
-    const digits = PRIZE_TABLES[region]?.tiers.find((rule) => rule.tier === tier)?.digits ?? 0;
-    return { tier, position, digits, ...readPrizeCell(cell(position), digits) };
-  });
-}
 
 function readRow({ line, record }, columns) {
   const cell = (position) => record[position]?.trim() ?? '';

@@ -6,13 +6,14 @@ import { SERIES_CODES_LABEL, splitCodes, splitNumbers, TIER_LABEL, tierNamed } f
 import { splitLines } from './lines.js';
 import { stationNamed } from './stations.js';
 
-const LABELLED_LINE = new RegExp(`^${TIER_LABEL}[\\s.:)=]*((?:\\d.*)?)$`);
+const LABELLED_LINE = new RegExp(`^${TIER_LABEL}[\\s.:)=\\-–—]*((?:\\d.*)?)$`);
 const CODES_LINE = new RegExp(`^(?:${SERIES_CODES_LABEL}[\\s:]*)?((?:\\d\\d?[a-z]{2}\\b[\\s,;-]*)+)$`);
 const NUMBERS_LINE = /^\d[\d\s,;|\-–—]*$/;
 const DATE = /\b(\d\d?[-/.]\d\d?[-/.]20\d\d|20\d\d-\d\d-\d\d)\b/;
 const DAY_AND_MONTH = /\b\d\d?\/\d\d?\b/;
 // A text message puts several tiers on one line.
 const NEXT_LABEL = new RegExp(`(?<=\\d\\d[,;. ] *)(?=(?! )${TIER_LABEL} *:)`);
+const BULLET = /^[^a-z\d]+/;
 const LONGEST_NAME_IN_WORDS = 4;
 
 function stationsIn(title) {
@@ -33,9 +34,9 @@ function titleProblem(title, station, date) {
     ({ id, region }) => id !== station.id && !(region === 'N' && station.region === 'N'),
   );
   if (other) return `the text names ${other.name}, and this is ${station.name}`;
-  const named = readDate(
-    DATE.exec(title)?.[0] ?? `${DAY_AND_MONTH.exec(title)?.[0]}/${date.slice(0, 4)}`,
-  ).date;
+  const [dayAndMonth] = DAY_AND_MONTH.exec(title) ?? [];
+  const written = DATE.exec(title)?.[0] ?? (dayAndMonth && `${dayAndMonth}/${date.slice(0, 4)}`);
+  const named = written && readDate(written).date;
   return named && named !== date
     ? `the text is dated ${formatDate(named)}, and this draw is ${formatDate(date)}`
     : null;
@@ -50,7 +51,7 @@ export function readPastedText(text, { stationId, date }) {
   let current = null;
 
   for (const line of splitLines(text)) {
-    const folded = foldAccents(line.normalize('NFKC')).replace(/\s+/g, ' ').trim();
+    const folded = foldAccents(line.normalize('NFKC')).replace(BULLET, '').replace(/\s+/g, ' ').trim();
     // Splitting also yields the label's own capture, at every odd place.
     for (const part of folded.split(NEXT_LABEL).filter((piece, index) => piece && index % 2 === 0)) {
       const isDated = DATE.test(part);

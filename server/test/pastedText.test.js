@@ -18,6 +18,7 @@ test('the usual ways of writing a draw give the same numbers', () => {
     'ĐB: 357120; G3: 59651, 05173; G8: 08.',
     'Giải đặc biệt\t357120\r\nGiải ba\t59651\u00a0–\u00a005173\r\nGiải tám\t08\r\n',
     'Đặc biệt\n357120\n\nG.3\n59651\n05173\nG.8\n08'.normalize('NFD'),
+    '🎯 ĐB - 357120\n• G3 – 59651 – 05173\n- G8: 08',
     'Special prize 357120\n3. 59651 05173\n8 08',
   ]) {
     assert.deepEqual(read(text), { prizes: PRIZES, specialCodes: [], ignored: [] }, text);
