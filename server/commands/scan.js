@@ -49,7 +49,7 @@ function describe(scanned, today) {
 
 /** Reads and checks each photo. The exit code is 1 if any could not be opened; a doubtful reading is no failure. */
 export async function scan(photos, { store, json, clock }) {
-  const reader = await createReader({ workers: 1 });
+  const reader = await createReader({ workers: 1, clock });
   const today = vietnamDate(clock.now());
   let exitCode = 0;
   try {

@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { vietnamDate } from '../../rules/index.js';
 import { createPool } from './pool/createPool.js';
 import { refuseUnreadableBytes } from './prepare/limits.js';
 
@@ -10,6 +11,7 @@ const STUCK_AFTER_MS = 30_000;
 export async function createReader({
   workers = Math.floor(availableParallelism() / THREADS_PER_WORKER),
   queueLength = workers * WAITING_PER_WORKER,
+  clock = Date,
 } = {}) {
   const { decodePhoto } = await import('./prepare/decodePhoto.js');
   const pool = await createPool({
@@ -25,7 +27,10 @@ export async function createReader({
     async read(bytes, { signal } = {}) {
       refuseUnreadableBytes(bytes);
       // Decoding runs off the event loop and ahead of the queue, so a damaged photo is refused at once.
-      return pool.run(() => decodePhoto(bytes), signal);
+      return pool.run(
+        async () => ({ photo: await decodePhoto(bytes), today: vietnamDate(clock.now()) }),
+        signal,
+      );
     },
     close: pool.close,
     workers: pool.workers,

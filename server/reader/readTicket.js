@@ -17,7 +17,7 @@ const LATER_PASSES = [
   { side: 704 },
   { side: 224, tone: 'redInk' },
 ];
-const PROMINENT_BOXES = 9;
+const PROMINENT_BOXES = 8;
 
 const tallestFirst = (boxes) => boxes.toSorted((a, b) => b.height - a.height);
 const isNumberShaped = (box) => aspect(box) > 2.4 && aspect(box) < 10;
@@ -48,21 +48,29 @@ async function readUntilSure(transcript, boxes, angle) {
   const words = boxes.filter((box) => aspect(box) > 1.2 && aspect(box) <= 2.4);
   for (const box of [...lines, ...words]) {
     if (transcript.isFinished) return;
+    if (transcript.covers(box)) continue;
     await transcript.readDetected(box, angle);
     await lookAgain(transcript, 1);
   }
+  await lookAgain(transcript, 2);
   await mendFragments(transcript);
   await lookAgain(transcript, 2);
+}
+
+/** One box for each place where the number could be printed, tallest first. */
+function numberPlaces(boxes) {
+  const shaped = tallestFirst(boxes.filter(isNumberShaped));
+  return shaped.filter((box, index) => !shaped.slice(0, index).some((taller) => likeness(box, taller) > 0.5));
 }
 
 async function firstPass(transcript, frame) {
   const { models, picture } = transcript;
   const fine = await detectText(models, picture, frame, FINE);
   const coarse = await detectText(models, picture, frame, COARSE);
-  const boxes = [...fine, ...coarse.filter((box) => !fine.some((other) => likeness(box, other) > 0.72))];
+  const boxes = [...fine, ...coarse.filter((box) => !fine.some((other) => likeness(box, other) > 0.7))];
   // These are read however sure the first of them make us: a second ticket's number would be among them.
-  const prominent = tallestFirst(boxes.filter(isNumberShaped));
-  for (const box of isTicketShaped(frame) ? prominent.slice(0, PROMINENT_BOXES) : prominent) {
+  const places = numberPlaces(boxes);
+  for (const box of isTicketShaped(frame) ? places.slice(0, PROMINENT_BOXES) : places) {
     await transcript.readDetected(box, frame.angle);
   }
   await lookAgain(transcript, 1);
@@ -75,9 +83,10 @@ function refit(frame, { picture, lines }) {
   return legible.length < 4 ? frame : pad(ticketFrame(picture, legible, frame.angle), 0.08, 0.04);
 }
 
-export async function transcribe(models, photo) {
+/** Reads a decoded photo. `today` can only cast doubt on a date, never choose one. */
+export async function readTicket(models, photo, today) {
   const picture = createPicture(photo);
-  const transcript = new Transcript(models, picture);
+  const transcript = new Transcript(models, picture, today);
   let frame = await findTicket(models, picture);
   if (!frame) return transcript;
 
@@ -90,6 +99,3 @@ export async function transcribe(models, photo) {
   }
   return transcript;
 }
-
-/** The reading of a decoded photo. */
-export const readTicket = async (models, photo) => (await transcribe(models, photo)).judgement.reading;

@@ -3,4 +3,4 @@ import { serveTasks } from './pool/serveTasks.js';
 import { readTicket } from './readTicket.js';
 
 const models = await loadModels(Number(process.argv[2]));
-serveTasks((photo) => readTicket(models, photo));
+serveTasks(async ({ photo, today }) => (await readTicket(models, photo, today)).judgement.reading);

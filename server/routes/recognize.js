@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
+import createError from 'http-errors';
 import { REGIONS } from '../../rules/index.js';
 import { MAX_PHOTO_BYTES, tooManyBytes } from '../reader/prepare/limits.js';
-import { refusal } from '../reader/refusal.js';
 
 const RETRY_AFTER_SECONDS = 2;
 
@@ -30,15 +30,15 @@ const schema = {
 
 async function uploadedPhoto(request) {
   if (!request.isMultipart())
-    throw refusal(415, 'Send the photo as multipart/form-data, in the field "image"');
+    throw createError(415, 'Send the photo as multipart/form-data, in the field "image"');
   try {
     const part = await request.file();
     if (part?.fieldname === 'image') return await part.toBuffer();
   } catch (error) {
     if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooManyBytes();
-    throw refusal(400, 'The upload is truncated or malformed', error);
+    throw createError(400, 'The upload is truncated or malformed', { cause: error });
   }
-  throw refusal(400, 'No file in the field "image"');
+  throw createError(400, 'No file in the field "image"');
 }
 
 export default async function recognize(app, { reader, perMinute }) {
@@ -57,7 +57,7 @@ export default async function recognize(app, { reader, perMinute }) {
     async (request, reply) => {
       // request.signal would not do: it also fires when the upload has been read to its end.
       const abandoned = new AbortController();
-      reply.raw.once('close', () => abandoned.abort(refusal(400, 'The upload was abandoned')));
+      reply.raw.once('close', () => abandoned.abort(createError(400, 'The upload was abandoned')));
       try {
         return await reader.read(await uploadedPhoto(request), { signal: abandoned.signal });
       } catch (error) {

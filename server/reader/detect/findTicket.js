@@ -1,17 +1,18 @@
 import { area, aspect, facing, turn } from '../boxes.js';
+import { sum } from '../maths.js';
 import { cutView } from '../prepare/picture.js';
 import { applyTone } from '../prepare/tones.js';
-import { clearCharacters, readLine } from '../read/readLine.js';
+import { clearCharacters } from '../interpret/phrases.js';
+import { readLine } from '../read/readLine.js';
 import { detectText } from './detectText.js';
 import { ticketFrame } from './ticketFrame.js';
 
 const SCOUTING_SIDES = [352, 704];
 const ENOUGH_LINES = 4;
 const FLIP_VOTERS = 8;
-const CLEAR_VOTE = 2;
+const CLEAR_VOTE = 2.4;
 
 const isLine = (box) => aspect(box) > 2;
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 /** The slope that most of the text shares, give or take half a turn. */
 function commonAngle(lines) {
@@ -32,14 +33,16 @@ export async function flipVote({ flipClassifier }, picture, box) {
 /** The classifier is quick but knows little of Vietnamese lettering, so reading both ways settles a close vote. */
 async function isUpsideDown(models, picture, lines) {
   let votes = 0;
-  for (const line of lines) votes += await flipVote(models, picture, line);
-  if (Math.abs(votes) >= CLEAR_VOTE) return votes > 0;
+  for (const line of lines) {
+    votes += await flipVote(models, picture, line);
+    if (Math.abs(votes) >= CLEAR_VOTE) return votes > 0;
+  }
 
   const clarity = async (box) =>
     clearCharacters(await readLine(models, picture, { ...box, width: Math.min(box.width, 7 * box.height) }));
   for (const line of lines) {
     votes += ((await clarity(turn(line, 2))) - (await clarity(line))) / 3;
-    if (Math.abs(votes) >= CLEAR_VOTE + 1) break;
+    if (Math.abs(votes) >= CLEAR_VOTE) break;
   }
   return votes > 0;
 }

@@ -1,4 +1,5 @@
 import { enclose, enclosePoints, pad, toLocal, toPhoto } from '../boxes.js';
+import { clamp } from '../maths.js';
 
 const TICKET_ASPECT = 2;
 
@@ -13,7 +14,7 @@ export function ticketFrame(picture, boxes, angle) {
   const frame = pad({ ...text, height }, 0.16, 0.07);
   const photo = enclose([picture.whole], angle);
   const [along, across] = toLocal(photo, frame);
-  const within = (value, size) => Math.max(-size / 2, Math.min(size / 2, value));
+  const within = (value, size) => clamp(value, -size / 2, size / 2);
   const corner = (side) =>
     toPhoto(
       photo,

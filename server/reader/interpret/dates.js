@@ -10,27 +10,38 @@ const PATTERNS = [
 // With a separator lost, the digits can be split in more than one way: these are only guesses.
 const LOOSE = new RegExp(`(3[01]|[0-2]?\\d)[-/.,: ]{0,3}(1[0-2]|0?\\d)[-/.,: ]{0,3}${YEAR}(?!\\d)`, 'dg');
 const LOOSE_CERTAINTY = 0.45;
-const ANNIVERSARY = /KY ?NIEM|MUNG|[-/.]1[89]\d\d/;
+const ANNIVERSARY = /KY ?NIEM|MUNG(?!AY)|[-/.]1[89]\d\d/;
 
 const WEEKDAYS = [/CH[UI]?NHAT/, /THU?HAI/, /THU?BA(?![YV])/, /THUTU/, /THU?NAM/, /THU?SAU/, /THU?BA[YV]/];
+
+/** A 15th, 23rd or 31st that has lost its second digit falls on the same weekday; the gap gives it away. */
+function hasGapAfterDay({ marks }, [, day, month, year]) {
+  const gap = (before, after) => marks[after[0]].place - marks[before[1] - 1].place;
+  return day[1] - day[0] === 1 && gap(day, month) > 1.35 * gap(month, year);
+}
 
 function matches(line, pattern, cap = 1) {
   const text = line.text.replace(/O(?=\d)|(?<=[\d-])O/g, '0');
   return [...text.matchAll(pattern)]
     .map(({ 1: day, 2: month, 3: year, indices }) => ({
       value: `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`,
-      certainty: Math.min(cap, ...indices.slice(1).map((span) => leastCertainty(line, ...span))),
+      certainty: Math.min(
+        hasGapAfterDay(line, indices) ? LOOSE_CERTAINTY : cap,
+        ...indices.slice(1).map((span) => leastCertainty(line, ...span)),
+      ),
       box: boxOf(line, ...indices[0]),
       digits: day + month + year,
     }))
     .filter(({ value }) => isDate(value));
 }
 
-/** Whole dates, day first, other than those that the artwork commemorates. */
+/** A line about a day that the artwork commemorates. */
+export const isAnniversary = ({ text }) => ANNIVERSARY.test(text);
+
+/** Whole dates, day first. */
 export function datesIn(line) {
-  if (ANNIVERSARY.test(line.text)) return [];
   const dates = PATTERNS.flatMap((pattern) => matches(line, pattern));
-  if (dates.length > 0 || !/\d ?[-/.] ?\d|NGAY/.test(line.text)) return dates;
+  if (dates.length > 0 || !/\d ?[-/. ] ?\d|NGAY/.test(line.text)) return dates;
   return matches(line, LOOSE, LOOSE_CERTAINTY).filter(
     ({ digits }) => digits.length > 6 || !line.text.includes(digits),
   );

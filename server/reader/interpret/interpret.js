@@ -1,8 +1,8 @@
 import { overlap, pad } from '../boxes.js';
-import { datesIn, weekdaysIn } from './dates.js';
+import { datesIn, isAnniversary, weekdaysIn } from './dates.js';
 import { isImprint, issuersIn } from './issuers.js';
 import { numbersIn } from './numbers.js';
-import { lettersOf } from './phrases.js';
+import { clearCharacters, lettersOf } from './phrases.js';
 import { spelledNumbersIn } from './spelledNumbers.js';
 
 const LOTTERY_WORDS =
@@ -11,15 +11,16 @@ const PRIZE_ROW = /^GIAI(NHAT|NHI|BA|TU|NAM|SAU|BAY|TAM)$|^(GIAI|G)\.?[1-8]$/;
 
 /** All that one line says. Each sighting is `{ value, certainty, box }`. */
 export function interpretLine(line) {
-  const imprint = isImprint(line);
+  const boxIf = (isSo) => (isSo ? [line.box] : []);
   return {
     numbers: [...numbersIn(line), ...spelledNumbersIn(line)],
     dates: datesIn(line),
-    issuers: imprint ? [] : issuersIn(line),
+    issuers: issuersIn(line),
     weekdays: weekdaysIn(line),
-    imprints: imprint ? [line.box] : [],
-    lotteryWords: LOTTERY_WORDS.test(lettersOf(line).text) ? [{ box: line.box }] : [],
-    legibleBoxes: line.marks.filter(({ certainty }) => certainty > 0.9).length >= 4 ? [line.box] : [],
+    imprints: boxIf(isImprint(line)),
+    anniversaries: boxIf(isAnniversary(line)),
+    lotteryWords: boxIf(LOTTERY_WORDS.test(lettersOf(line).text)),
+    legibleBoxes: boxIf(clearCharacters(line) >= 4),
     prizeRows: line.text.replaceAll(' ', '').match(PRIZE_ROW)?.slice(0, 1) ?? [],
   };
 }
@@ -27,12 +28,16 @@ export function interpretLine(line) {
 /** Pools what the lines say into the evidence that is judged. */
 export function gatherEvidence(interpretedLines) {
   const all = (kind) => interpretedLines.flatMap((line) => line[kind]);
-  const imprints = all('imprints').map((box) => pad(box, 12));
+  // By place, not by line: another box may hold just the imprint's town, or just the anniversary's date.
+  const outside = (sightings, boxes) =>
+    sightings.filter(({ box }) => !boxes.some((other) => overlap(other, box) > 0.7));
   return {
     numbers: all('numbers'),
-    dates: all('dates'),
-    // The detector may cut the imprint's place name off into a box of its own.
-    issuers: all('issuers').filter(({ box }) => !imprints.some((imprint) => overlap(imprint, box) > 0.7)),
+    dates: outside(all('dates'), all('anniversaries')),
+    issuers: outside(
+      all('issuers'),
+      all('imprints').map((box) => pad(box, 12)),
+    ),
     weekdays: all('weekdays'),
     lotteryWords: all('lotteryWords'),
     legibleBoxes: all('legibleBoxes'),

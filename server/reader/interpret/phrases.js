@@ -47,3 +47,6 @@ export function findPhrase(text, phrase, tolerance) {
   }
   return best;
 }
+
+/** How many of a line's characters were read clearly. */
+export const clearCharacters = ({ marks }) => marks.filter(({ certainty }) => certainty > 0.9).length;

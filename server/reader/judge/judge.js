@@ -7,6 +7,7 @@ import { judgeScene } from './judgeScene.js';
 import { finding, NOT_FOUND } from './tally.js';
 
 const HIGHEST_CONFIDENCE = 0.99;
+const DOUBTED = 0.5;
 
 /** Puts a proof of exactly 1 at the app's threshold. Rounded down, so that rounding never accepts. */
 function confidenceOf(proof) {
@@ -20,21 +21,22 @@ function northernStation(issuer, date) {
 }
 
 /** The `reading` that the evidence supports, and whether reading more of the photo is pointless (`isFinal`). */
-export function judge(evidence) {
+export function judge(evidence, today) {
   const issuer = judgeIssuer(evidence);
   const isNorthern = issuer.value === NORTH;
   const isDrawDay = (date) =>
     isNorthern ? stationsOn('N', date).length > 0 : !issuer.value || drawsOn(issuer.value, date);
-  const drawDate = judgeDate(evidence, { isDrawDay, drawsDaily: isNorthern });
+  const drawDate = judgeDate(evidence, { isDrawDay, drawsDaily: isNorthern, today });
   const number = judgeNumber(evidence, isNorthern);
   const isMismatched = drawDate.value && !isDrawDay(drawDate.value);
   const stationId = isNorthern ? northernStation(issuer, drawDate) : issuer;
 
-  const { isTable, isOneTicket } = judgeScene(evidence);
+  const { isTable, isCrowded, isOneTicket } = judgeScene(evidence);
+  const limit = isOneTicket ? Infinity : DOUBTED;
   const proofs = {
-    number: !isOneTicket ? Math.min(number.proof, 0.5) : number.proof,
-    stationId: isMismatched || !isOneTicket ? Math.min(stationId.proof, 0.5) : stationId.proof,
-    drawDate: isOneTicket ? drawDate.proof : Math.min(drawDate.proof, 0.5),
+    number: Math.min(number.proof, limit),
+    stationId: Math.min(stationId.proof, isMismatched ? DOUBTED : limit),
+    drawDate: Math.min(drawDate.proof, limit),
   };
   const doubtful = Object.keys(proofs).filter((field) => proofs[field] < 1);
   const reading = {
@@ -45,9 +47,7 @@ export function judge(evidence) {
     confidence: confidenceOf(Math.min(...Object.values(proofs))),
     doubtful,
   };
-  return {
-    reading,
-    isFinal:
-      doubtful.length === 0 || isTable || (number.isCrowded && Boolean(stationId.value && drawDate.value)),
-  };
+  const isAllGuessed = [number, stationId, drawDate].every(({ value }) => value);
+  const isHopeless = isTable || ((isCrowded || number.isCrowded) && isAllGuessed);
+  return { reading, isFinal: doubtful.length === 0 || isHopeless };
 }

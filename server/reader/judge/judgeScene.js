@@ -16,7 +16,7 @@ function isResultsTable({ numbers, prizeRows }) {
 }
 
 function isTooTall({ numbers, dates, issuers, lotteryWords, legibleBoxes }) {
-  const boxes = [...numbers, ...dates, ...issuers, ...lotteryWords].map(({ box }) => box);
+  const boxes = [...numbers, ...dates, ...issuers].map(({ box }) => box).concat(lotteryWords);
   if (dates.length === 0) return false;
   const { angle } = dates[0].box;
   return enclose(boxes, angle).height > TALLEST_TICKET * enclose([...boxes, ...legibleBoxes], angle).width;
@@ -29,7 +29,6 @@ function hasTwoDates({ dates }) {
 
 export function judgeScene(evidence) {
   const isTable = isResultsTable(evidence);
-  const isOneTicket =
-    evidence.lotteryWords.length > 0 && !isTable && !isTooTall(evidence) && !hasTwoDates(evidence);
-  return { isTable, isOneTicket };
+  const isCrowded = isTooTall(evidence) || hasTwoDates(evidence);
+  return { isTable, isCrowded, isOneTicket: evidence.lotteryWords.length > 0 && !isTable && !isCrowded };
 }

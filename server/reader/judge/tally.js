@@ -1,21 +1,11 @@
 // A print is one place on the ticket. Reading it again can confirm or split it, but never makes it two.
 import { overlap } from '../boxes.js';
+import { cluster, sum } from '../maths.js';
 
 const SAME_PRINT = 0.45;
 
 /** The strength of a print that was read clearly, and always alike. */
 export const FIRM = 0.75;
-
-export const sum = (values) => values.reduce((total, value) => total + value, 0);
-
-function groupByPrint(sightings) {
-  let prints = [];
-  for (const sighting of sightings) {
-    const touches = (print) => print.some(({ box }) => overlap(box, sighting.box) > SAME_PRINT);
-    prints = [...prints.filter((print) => !touches(print)), [...prints.filter(touches).flat(), sighting]];
-  }
-  return prints;
-}
 
 const weigh = (sightings) => sum(sightings.map(({ certainty }) => certainty ** 4));
 
@@ -32,7 +22,7 @@ function voteOf(print, value) {
  * `strength` up to 1, shared among the values that its views read.
  */
 export function tally(sightings) {
-  const prints = groupByPrint(sightings);
+  const prints = cluster(sightings, (a, b) => overlap(a.box, b.box) > SAME_PRINT);
   return [...new Set(sightings.map(({ value }) => value))]
     .map((value) => {
       const votes = prints

@@ -1,4 +1,4 @@
-import { refusal } from '../refusal.js';
+import createError from 'http-errors';
 import { WorkerProcess } from './workerProcess.js';
 
 /** Runs tasks on `size` processes of `file`, with at most `queueLength` more tasks waiting. */
@@ -23,7 +23,7 @@ export async function createPool({ size, queueLength, ...processOptions }) {
     try {
       return await worker.run(task);
     } catch (cause) {
-      throw refusal(503, 'The reader failed on this photo: try again', cause);
+      throw createError(503, 'The reader failed on this photo: try again', { cause });
     } finally {
       const [next] = waiting;
       if (waiting.delete(next)) next(worker);
@@ -33,7 +33,7 @@ export async function createPool({ size, queueLength, ...processOptions }) {
 
   /** `prepare` makes the task once it is admitted. `signal` drops it unless a worker has already begun. */
   async function run(prepare, signal) {
-    if (admitted >= size + queueLength) throw refusal(503, 'The reader is busy: try again shortly');
+    if (admitted >= size + queueLength) throw createError(503, 'The reader is busy: try again shortly');
     admitted++;
     try {
       const task = await prepare();

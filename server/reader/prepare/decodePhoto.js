@@ -1,5 +1,5 @@
+import createError from 'http-errors';
 import sharp from 'sharp';
-import { refusal } from '../refusal.js';
 import { MAX_PHOTO_PIXELS } from './limits.js';
 
 const LONG_SIDE = 1600;
@@ -8,13 +8,13 @@ const LONG_SIDE = 1600;
 sharp.cache(false);
 
 function refuseDamaged(cause) {
-  throw refusal(400, 'The photo is truncated or damaged', cause);
+  throw createError(400, 'The photo is truncated or damaged', { cause });
 }
 
 /** The photo the right way up and at most 1600 px long, as `{ pixels, width, height }` in RGB. */
 export async function decodePhoto(bytes) {
   const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(refuseDamaged);
-  if (width * height > MAX_PHOTO_PIXELS) throw refusal(413, 'The photo has more than 64 megapixels');
+  if (width * height > MAX_PHOTO_PIXELS) throw createError(413, 'The photo has more than 64 megapixels');
   const { data, info } = await sharp(bytes, { limitInputPixels: MAX_PHOTO_PIXELS, failOn: 'error' })
     .autoOrient()
     .resize(LONG_SIDE, LONG_SIDE, { fit: 'inside', withoutEnlargement: true })

@@ -1,4 +1,5 @@
 import { toPhoto } from '../boxes.js';
+import { clamp } from '../maths.js';
 
 function halve({ pixels, width, height }) {
   const half = { width: width >> 1, height: height >> 1 };
@@ -26,7 +27,7 @@ export function createPicture(photo) {
 /** The area under `box`, straightened to `width` by `height`: blue, green and red planes, as the models take them. */
 export function cutView({ levels }, box, width, height) {
   const shrink = Math.sqrt((box.width * box.height) / (width * height));
-  const depth = Math.max(0, Math.min(levels.length - 1, Math.floor(Math.log2(shrink) + 0.35)));
+  const depth = clamp(Math.floor(Math.log2(shrink) + 0.35), 0, levels.length - 1);
   const level = levels[depth];
   const { pixels } = level;
   const scale = 2 ** -depth;
@@ -36,9 +37,11 @@ export function cutView({ levels }, box, width, height) {
   const planes = new Float32Array(3 * size);
   for (let row = 0, to = 0; row < height; row++) {
     const start = toPhoto(box, (0.5 / width - 0.5) * box.width, ((row + 0.5) / height - 0.5) * box.height);
+    const startX = start.x * scale - 0.5;
+    const startY = start.y * scale - 0.5;
     for (let column = 0; column < width; column++, to++) {
-      const x = Math.min(lastX, Math.max(0, start.x * scale - 0.5 + column * stepX));
-      const y = Math.min(lastY, Math.max(0, start.y * scale - 0.5 + column * stepY));
+      const x = clamp(startX + column * stepX, 0, lastX);
+      const y = clamp(startY + column * stepY, 0, lastY);
       const left = x | 0;
       const top = y | 0;
       const right = left < lastX ? 3 : 0;

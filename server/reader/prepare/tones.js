@@ -1,4 +1,6 @@
 // Each tone turns a view's 0 to 255 planes, in place, into the -1 to 1 that the models expect.
+import { clamp } from '../maths.js';
+
 const CLIPPED_SHARE = 0.01;
 const NARROWEST_RANGE = 40;
 
@@ -12,7 +14,7 @@ function stretch(values) {
   const middle = (low + high) / 2;
   const gain = 2 / Math.max(NARROWEST_RANGE, high - low);
   for (let index = 0; index < values.length; index++) {
-    values[index] = Math.max(-1, Math.min(1, (values[index] - middle) * gain));
+    values[index] = clamp((values[index] - middle) * gain, -1, 1);
   }
 }
 

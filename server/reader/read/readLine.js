@@ -1,4 +1,5 @@
 import { aspect, pad } from '../boxes.js';
+import { clamp } from '../maths.js';
 import { cutView } from '../prepare/picture.js';
 import { applyTone } from '../prepare/tones.js';
 import { cutColumn } from './cutColumn.js';
@@ -9,7 +10,7 @@ const WIDTHS = { min: 32, max: 960, step: 8 };
 
 function cutLine(picture, box, stretch) {
   const natural = Math.round((LINE_HEIGHT * aspect(box) * stretch) / WIDTHS.step) * WIDTHS.step;
-  return cutView(picture, box, Math.max(WIDTHS.min, Math.min(WIDTHS.max, natural)), LINE_HEIGHT);
+  return cutView(picture, box, clamp(natural, WIDTHS.min, WIDTHS.max), LINE_HEIGHT);
 }
 
 /** Reads `box` through one view: with margins `along` and `across`, widened by `stretch`, in a `tone`. */
@@ -19,6 +20,3 @@ export async function readLine(models, picture, box, { along = 0.15, across = 0,
   const line = decodeLine(await models.recognizer(applyTone(view, tone)), models.classes);
   return { ...line, box: { ...box, width: padded.width } };
 }
-
-/** How many of a line's characters were read clearly. */
-export const clearCharacters = ({ marks }) => marks.filter(({ certainty }) => certainty > 0.9).length;

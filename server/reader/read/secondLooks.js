@@ -3,6 +3,7 @@ import { aspect, enclose, pad, toLocal, toPhoto } from '../boxes.js';
 import { hintsAtIssuer } from '../interpret/issuers.js';
 import { looksLikeMoney } from '../interpret/numbers.js';
 import { countDigitWords } from '../interpret/spelledNumbers.js';
+import { cluster } from '../maths.js';
 
 const digitsOf = ({ text }) => text.replace(/\D/g, '');
 
@@ -69,7 +70,7 @@ export function completions(line) {
 }
 
 /** Boxes that continue one another, with gaps of up to `gap` heights, each row as one box. */
-export function joinRows(boxes, gap, fewest = 2) {
+export function joinRows(boxes, gap) {
   const continues = (box, other) => {
     const [along, across] = toLocal(box, other);
     const height = Math.max(box.height, other.height);
@@ -80,13 +81,8 @@ export function joinRows(boxes, gap, fewest = 2) {
       Math.abs(along) - (box.width + other.width) / 2 < gap * height
     );
   };
-  let rows = [];
-  for (const box of boxes) {
-    const isJoined = (row) => row.some((other) => continues(other, box));
-    rows = [...rows.filter((row) => !isJoined(row)), [...rows.filter(isJoined).flat(), box]];
-  }
-  return rows
-    .filter((row) => row.length >= fewest)
+  return cluster(boxes, continues)
+    .filter((row) => row.length > 1)
     .map((row) => {
       const [first, ...rest] = row.toSorted((a, b) => toLocal(row[0], a)[0] - toLocal(row[0], b)[0]);
       const last = rest.at(-1);

@@ -1,8 +1,9 @@
-import { aspect, facing, likeness, QUARTER_TURN, turn } from '../boxes.js';
+import { area, aspect, facing, likeness, QUARTER_TURN, sharedArea, turn } from '../boxes.js';
 import { flipVote } from '../detect/findTicket.js';
 import { gatherEvidence, interpretLine } from '../interpret/interpret.js';
+import { clearCharacters } from '../interpret/phrases.js';
 import { judge } from '../judge/judge.js';
-import { clearCharacters, readLine } from './readLine.js';
+import { readLine } from './readLine.js';
 
 const SAME_BOX = 0.72;
 // Characters' worth of reading, which bounds the time that a hopeless photo can take.
@@ -19,7 +20,8 @@ export class Transcript {
   judgement = judge(gatherEvidence([]));
   #spent = 0;
 
-  constructor(models, picture) {
+  constructor(models, picture, today) {
+    this.today = today;
     this.models = models;
     this.picture = picture;
   }
@@ -29,7 +31,12 @@ export class Transcript {
   }
 
   doubts(field) {
-    return this.judgement.reading.doubtful.includes(field);
+    return !this.isFinished && this.judgement.reading.doubtful.includes(field);
+  }
+
+  /** Whether the place has been read clearly already, through a box of this or a larger size. */
+  covers(box) {
+    return this.lines.some((line) => isClear(line) && sharedArea(line.box, box) > 0.6 * area(box));
   }
 
   /** Reads a box through a view, unless that has been done. */
@@ -39,7 +46,7 @@ export class Transcript {
     const line = await readLine(this.models, this.picture, box, view);
     this.#spent += 2 + Math.min(20, aspect(box) * (view?.stretch ?? 1));
     this.lines.push({ ...line, ...interpretLine(line), box, view });
-    this.judgement = judge(gatherEvidence(this.lines));
+    this.judgement = judge(gatherEvidence(this.lines), this.today);
     return line;
   }
 
@@ -56,9 +63,10 @@ export class Transcript {
         await this.read(turn(box, 2));
       return;
     }
-    const [likelier, other] = (await isFlipped(0)) ? [turn(box, 2), box] : [box, turn(box, 2)];
-    if (isClear(await this.read(likelier)) || isClear(await this.read(other))) return;
-    // Only now, because sideways digits read as a column come out backwards.
+    const isUpwardClear = async () => isClear(await this.read(turn(box, 2)));
+    // Digits that run up the side would come out backwards if read as a column.
+    if ((await isFlipped(0)) && (await isUpwardClear())) return;
+    if (!isClear(await this.read(box)) && (await isUpwardClear())) return;
     if (aspect(box) > 3 && aspect(box) < 9) await this.read({ ...box, isColumn: true });
   }
 }
