@@ -38,7 +38,8 @@ const useStyles = themedStyles((colours) => ({
   chips: { gap: SPACE.s },
   chipsOption: {
     ...CENTRED,
-    paddingHorizontal: SPACE.m,
+    flexGrow: 1,
+    paddingHorizontal: SPACE.s,
     borderRadius: RADIUS.round,
     borderWidth: 1,
     borderColor: colours.line,

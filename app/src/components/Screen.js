@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { SPACE, useColours } from '../styles/theme';
 
@@ -22,6 +22,13 @@ export function usePullToRefresh(refresh) {
     refresh().finally(() => setRefreshing(false));
   }
   return { refreshing, onRefresh };
+}
+
+/** Goes to the top when `key` changes: a verdict that comes or goes would push the rest out of view. */
+export function useScrollReset(scrollRef, key) {
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollRef, key]);
 }
 
 export function ScrollingScreen({ header, scrollRef, pull, children }) {

@@ -93,7 +93,6 @@ export default {
     title: 'Check ticket',
     subtitle: 'Photograph it, or type it in',
     subtitleRead: 'Read from your photo',
-    tip: 'Lay one ticket flat, with its number, station and date in view.',
     camera: 'Camera',
     library: 'Photo library',
     photo: 'Photo of the ticket',
@@ -111,7 +110,8 @@ export default {
       refused: 'The server could not read the photo. Try again, or type the ticket below.',
       tooLarge: 'That picture is too large. Take another, or type the ticket below.',
       unreadable: 'That file is not a picture we can open. Take a photo, or type the ticket below.',
-      noTicket: 'We could not make out a ticket. Move closer in good light, or type it below.',
+      noTicket:
+        'We could not make out a ticket. Lay one ticket flat in good light and move closer, or type it below.',
       cancelled: 'Reading cancelled. Type the ticket below.',
     },
     readAgain: 'Read it again',

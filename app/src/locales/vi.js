@@ -104,7 +104,6 @@ export default {
     title: 'Dò vé số',
     subtitle: 'Chụp ảnh vé hoặc tự nhập số',
     subtitleRead: 'Đã đọc từ ảnh của bạn',
-    tip: 'Đặt một tờ vé nằm phẳng, thấy rõ dãy số, tên đài và ngày mở thưởng.',
     camera: 'Chụp ảnh',
     library: 'Thư viện ảnh',
     photo: 'Ảnh tờ vé',
@@ -122,7 +121,8 @@ export default {
       refused: 'Máy chủ không đọc được ảnh. Hãy thử lại hoặc nhập vé bên dưới.',
       tooLarge: 'Ảnh quá lớn. Hãy chụp ảnh khác hoặc nhập vé bên dưới.',
       unreadable: 'Không mở được tệp ảnh này. Hãy chụp ảnh hoặc nhập vé bên dưới.',
-      noTicket: 'Không nhận ra tờ vé trong ảnh. Hãy chụp gần hơn ở nơi đủ sáng, hoặc nhập vé bên dưới.',
+      noTicket:
+        'Không nhận ra tờ vé trong ảnh. Hãy đặt một tờ vé nằm phẳng, chụp gần ở nơi đủ sáng, hoặc nhập vé bên dưới.',
       cancelled: 'Đã hủy đọc ảnh. Hãy nhập vé bên dưới.',
     },
     readAgain: 'Đọc lại ảnh',

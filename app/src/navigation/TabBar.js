@@ -18,7 +18,7 @@ function Tab({ route, isActive, navigation }) {
       target: route.key,
       canPreventDefault: true,
     });
-    if (!isActive && !defaultPrevented) navigation.navigate({ name: route.name, merge: true });
+    if (!isActive && !defaultPrevented) navigation.navigate(route.name, undefined, { merge: true });
   }
 
   return (

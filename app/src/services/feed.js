@@ -94,7 +94,12 @@ export function createFeed({ api, clock, storage, report }) {
 
     /** Polls a draw while the app is in front, until the returned function is called. */
     watch(region, date) {
-      const onlyPolling = { refetchOnMount: false, refetchOnWindowFocus: false, refetchOnReconnect: false };
+      const onlyPolling = {
+        refetchOnMount: false,
+        retryOnMount: false,
+        refetchOnWindowFocus: false,
+        refetchOnReconnect: false,
+      };
       return new QueryObserver(client, { ...query(region, date), ...onlyPolling }).subscribe(() => {});
     },
   };

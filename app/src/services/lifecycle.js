@@ -19,9 +19,9 @@ export function startForeground(services) {
   let stopTicking = clock.startTicking();
 
   function catchUp(options) {
-    checker.run(options);
     feedback.flush();
     push.isAllowed().catch(diagnostics.report);
+    return checker.run(options);
   }
 
   async function resume() {
@@ -40,7 +40,9 @@ export function startForeground(services) {
   }
 
   diagnostics.count('launch');
-  catchUp({ launch: true });
+  // The poll starts after the launch's own requests, so that no draw is asked for twice.
+  const stores = [tickets.store, favourites.store, announcer.store, clock.store];
+  const polling = catchUp({ launch: true }).then(() => startPolling({ feed, checker, stores }));
   device.registerBackgroundTask().catch(diagnostics.report);
 
   const stops = [
@@ -50,7 +52,7 @@ export function startForeground(services) {
     onlineManager.subscribe((online) => online && catchUp()),
     focusManager.subscribe((inFront) => (inFront ? resume() : diagnostics.flush())),
     clock.store.subscribe(everyMinute),
-    startPolling({ feed, checker, stores: [tickets.store, favourites.store, announcer.store, clock.store] }),
+    () => polling.then((stop) => stop()),
     () => stopTicking(),
   ];
   return () => stops.forEach((stop) => stop());

@@ -4,7 +4,7 @@ const BRAND = {
   brand: '#FD501E',
   onBrand: '#FFFFFF',
   // The gradients darken where white text sits, which the brand colour alone would not carry.
-  headerGradient: ['#FF6B35', '#D93B0B', '#D93B0B'],
+  headerGradient: ['#FD501E', '#DA3C0B', '#CB3507'],
   buttonGradient: ['#FD501E', '#E23F0C'],
   chipFill: '#C2410C',
   winFill: '#15803D',

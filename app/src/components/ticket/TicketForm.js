@@ -32,7 +32,7 @@ function Chosen({ value, placeholder, icon }) {
   );
 }
 
-function NumberField({ draft, marks, onChange, onBlur, onSubmit }) {
+function NumberField({ draft, marks, onChange, onSubmit }) {
   const { t } = useTexts();
   const spacing = { letterSpacing: draft.number ? 4 : 0 };
   // No maxLength: it would cut a pasted "12 34 56" short and leave a different number.
@@ -48,7 +48,7 @@ function NumberField({ draft, marks, onChange, onBlur, onSubmit }) {
         autoComplete="off"
         value={draft.number}
         onChangeText={(number) => onChange({ number })}
-        onBlur={onBlur}
+
         onSubmitEditing={onSubmit}
       />
     </Field>
@@ -138,7 +138,6 @@ function DateField({ draft, marks, onChange }) {
 export function TicketForm({ draft, doubtful = [], showProblems, onChange, onSubmit, children }) {
   const { t, weekday } = useTexts();
   const problems = ticketProblems(draft, useToday());
-  const [leftNumber, setLeftNumber] = useState(null);
 
   const describe = ({ code, digits, drawDays }) =>
     t(`problems.${code}`, {
@@ -158,15 +157,14 @@ export function TicketForm({ draft, doubtful = [], showProblems, onChange, onSub
     },
   });
 
-  const isNumberFinished =
-    draft.number.length > PRIZE_TABLES[draft.region].ticketDigits ||
-    (draft.number !== '' && draft.number === leftNumber);
+  // A short number is not faulted on leaving the field: the message would move what the finger is about to tap.
+  const isNumberTooLong = draft.number.length > PRIZE_TABLES[draft.region].ticketDigits;
 
   return (
     <Card>
       <NumberField
-        {...fieldProps('number', isNumberFinished)}
-        onBlur={() => setLeftNumber(draft.number)}
+        {...fieldProps('number', isNumberTooLong)}
+
         onSubmit={onSubmit}
       />
       <StationField {...fieldProps('stationId', false)} />

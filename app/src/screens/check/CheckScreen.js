@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { findStation, isValidTicket } from '../../../../rules';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
-import { ScrollingScreen } from '../../components/Screen';
+import { ScrollingScreen, useScrollReset } from '../../components/Screen';
 import { draftOf, EMPTY_DRAFT } from '../../components/ticket/draft';
 import { TicketForm } from '../../components/ticket/TicketForm';
 import { useTexts, useToday } from '../../contexts/ServicesContext';
@@ -39,10 +39,7 @@ export function CheckScreen({ route }) {
     if (number || station || date) prefill();
   }, [number, station, date]);
 
-  const checkId = check?.id;
-  useEffect(() => {
-    if (checkId) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [checkId]);
+  useScrollReset(scroll, check?.id);
 
   function submit(saveAtOnce = false) {
     Keyboard.dismiss();

@@ -56,13 +56,7 @@ export function PhotoCard({ photo, scan, scanner }) {
         <Progress scan={scan} onCancel={scanner.cancel} />
       ) : (
         <>
-          {scan ? (
-            <ScanNotice scan={scan} onReadAgain={photo && (() => scanner.readAgain(photo))} />
-          ) : (
-            <AppText centred tone="secondary">
-              {t('check.tip')}
-            </AppText>
-          )}
+          {scan && <ScanNotice scan={scan} onReadAgain={photo && (() => scanner.readAgain(photo))} />}
           <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s }}>
             <Button
               kind={photo ? 'secondary' : 'primary'}

@@ -9,9 +9,11 @@ import { links } from '../../config/links';
 import { useNow, useTexts, useToday } from '../../contexts/ServicesContext';
 import { useOpenLink } from '../../contexts/useOpenLink';
 import { useReply } from '../../contexts/useReply';
-import { SPACE, useColours } from '../../styles/theme';
+import { useColours } from '../../styles/theme';
 import { HomeHeader } from './HomeHeader';
 import { RegionSection } from './RegionSection';
+
+const GLOW = { position: 'absolute', top: 0, left: 0, right: 0, height: 260 };
 
 export function HomeScreen() {
   const { t } = useTexts();
@@ -26,10 +28,9 @@ export function HomeScreen() {
   return (
     <Screen header={<View style={{ height: top, backgroundColor: brand }} />}>
       <ScrollView refreshControl={<RefreshControl {...pull} />}>
-        <LinearGradient colors={[brand, brand, ground]} style={{ padding: SPACE.l, paddingBottom: 0 }}>
-          <HomeHeader />
-        </LinearGradient>
+        <LinearGradient colors={[brand, ground]} style={GLOW} />
         <View style={CONTENT}>
+          <HomeHeader />
           <FeedStatus states={states} />
           {isBeforeFirstDraw && (
             <Button

@@ -8,7 +8,7 @@ import { Dialog } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
-import { ScrollingScreen } from '../../components/Screen';
+import { ScrollingScreen, useScrollReset } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { changeDraft, draftOf } from '../../components/ticket/draft';
 import { TicketDrawTable } from '../../components/ticket/TicketDrawTable';
@@ -33,7 +33,7 @@ function DiscardGuard({ isEdited, navigation }) {
   );
 }
 
-function TicketEditor({ ticket, navigation, onSaved }) {
+function TicketEditor({ ticket, navigation, scroll }) {
   const { t } = useTexts();
   const { tickets } = useServices();
   const today = useToday();
@@ -42,6 +42,7 @@ function TicketEditor({ ticket, navigation, onSaved }) {
   const [draft, setDraft] = useState(() => draftOf(ticket));
   const [refusal, setRefusal] = useState(null);
   const isEdited = !isSameTicket(draft, ticket);
+  useScrollReset(scroll, isEdited);
 
   // Asking for the draw here is what checks a settled ticket again when it is opened.
   const state = useStationResult(getStation(ticket.stationId), ticket.drawDate);
@@ -56,9 +57,7 @@ function TicketEditor({ ticket, navigation, onSaved }) {
   async function save() {
     Keyboard.dismiss();
     if (!isValidTicket(draft, today)) return setRefusal('invalid');
-    return write(
-      tickets.edit(ticket.id, draft).then((status) => (status === 'saved' ? onSaved() : setRefusal(status))),
-    );
+    return write(tickets.edit(ticket.id, draft).then((status) => status !== 'saved' && setRefusal(status)));
   }
 
   async function remove() {
@@ -102,7 +101,7 @@ export function TicketScreen({ route, navigation }) {
           key={[ticket.id, ticket.number, ticket.stationId, ticket.drawDate].join()}
           ticket={ticket}
           navigation={navigation}
-          onSaved={() => scroll.current?.scrollTo({ y: 0, animated: false })}
+          scroll={scroll}
         />
       )}
       {status === 'loading' && <Skeleton height={240} />}
