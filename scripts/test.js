@@ -36,7 +36,8 @@ const STAGES = {
   browser() {
     installChromium();
     buildWebAppIfStale();
-    nodeTests('e2e', '--test-concurrency=2');
+    // The app's texts are ES modules in a package that Metro needs to be CommonJS.
+    nodeTests('e2e', '--test-concurrency=2', '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON');
   },
 };
 

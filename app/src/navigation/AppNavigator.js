@@ -4,10 +4,12 @@ import {
   getActionFromState,
   getStateFromPath,
   NavigationContainer,
+  useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { Platform, View } from 'react-native';
 import { useServices, useTexts } from '../contexts/ServicesContext';
 import { OpenLinkContext } from '../contexts/useOpenLink';
 import { CheckScreen } from '../screens/check/CheckScreen';
@@ -24,6 +26,12 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 const NO_HEADER = { headerShown: false };
+
+// In a browser, tabs that are out of view stay behind the open one, where the keyboard would reach them.
+function TabContent({ children }) {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={[{ flex: 1 }, isHidden && { visibility: 'hidden' }]}>{children}</View>;
+}
 
 // getComponent keeps a screen's libraries from loading until it is first opened.
 const HomeStack = () => (
@@ -80,6 +88,7 @@ export function AppNavigator({ onReady }) {
       >
         <Tabs.Navigator
           backBehavior="history"
+          screenLayout={({ children }) => <TabContent>{children}</TabContent>}
           screenOptions={NO_HEADER}
           tabBar={(props) => <TabBar {...props} />}
         >
