@@ -13,6 +13,7 @@ const startWorld = worldsForTests();
 const SETUPS = {
   'en-390': { words: en },
   'vi-390-dark': { words: vi, locale: 'vi-VN', colorScheme: 'dark' },
+  'en-320': { words: en, viewport: { width: 320, height: 568 } },
   'vi-320': { words: vi, locale: 'vi-VN', viewport: { width: 320, height: 568 } },
   'en-320-large-text': { words: en, viewport: { width: 320, height: 568 }, textSize: '200%' },
 };

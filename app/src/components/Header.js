@@ -36,7 +36,7 @@ export function Header({ title, subtitle, onBack, overlap = 0, children }) {
         </Heading>
       </View>
       {subtitle && (
-        <AppText centred variant="strong" tone="onBrand">
+        <AppText centred variant="subtitle" tone="onBrand">
           {subtitle}
         </AppText>
       )}

@@ -11,6 +11,7 @@ export default {
   },
   shortWeekdays: { 0: 'Sun', 1: 'Mon', 2: 'Tue', 3: 'Wed', 4: 'Thu', 5: 'Fri', 6: 'Sat' },
   regions: { S: 'South', C: 'Central', N: 'North', V: 'Vietlott' },
+  shortRegions: { S: 'South', C: 'Central', N: 'North', V: 'Vietlott' },
   tiers: { DB: 'Special', EXTRA: 'Extra Special', CONSOLATION: 'Consolation', numbered: 'G{{rank}}' },
   tableTiers: { DB: 'Special' },
   tabs: { Home: 'Home', Results: 'Results', Check: 'Check', Tickets: 'Tickets', Favourites: 'Favourites' },

@@ -11,6 +11,7 @@ export default {
   },
   shortWeekdays: { 0: 'CN', 1: 'T2', 2: 'T3', 3: 'T4', 4: 'T5', 5: 'T6', 6: 'T7' },
   regions: { S: 'Miền Nam', C: 'Miền Trung', N: 'Miền Bắc', V: 'Vietlott' },
+  shortRegions: { S: 'Nam', C: 'Trung', N: 'Bắc', V: 'Vietlott' },
   tiers: {
     DB: 'Giải đặc biệt',
     EXTRA: 'Giải phụ đặc biệt',

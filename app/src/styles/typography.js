@@ -36,6 +36,8 @@ export const TYPE = {
   headline: type(22, 800, { maxScale: 1.5, letterSpacing: -0.4 }),
   button: type(19, 700, { maxScale: 1.6 }),
   section: type(18, 800, { maxScale: 1.7 }),
+  // Headers do not scroll, so their text must leave room for the content.
+  subtitle: type(16, 700, { maxScale: 1.2 }),
   strong: type(16, 700),
   body: type(16, 500),
   label: type(14, 700),

@@ -16,14 +16,12 @@ export function HomeHeader() {
   const otherLanguage = language === 'vi' ? 'en' : 'vi';
 
   return (
-    <Card>
+    <Card style={{ paddingTop: SPACE.s }}>
       <View style={ROW}>
-        <View style={{ flex: 1 }}>
-          <Heading level={1} variant="headline">
-            {t('home.title')}
-          </Heading>
-          <AppText tone="secondary">{longDate(useToday())}</AppText>
-        </View>
+        <Heading level={1} variant="headline" style={{ flex: 1 }}>
+          {t('home.title')}
+        </Heading>
+
         <Button
           kind="quiet"
           label={otherLanguage.toUpperCase()}
@@ -37,6 +35,9 @@ export function HomeHeader() {
           onPress={() => openLink(links.settings)}
         />
       </View>
+      <AppText tone="secondary" style={{ marginTop: -SPACE.l }}>
+        {longDate(useToday())}
+      </AppText>
       <Button icon="camera" label={t('home.check')} onPress={() => openLink(links.check)} />
     </Card>
   );

@@ -32,7 +32,7 @@ export function DateStepper({ date, onChange }) {
         onChange={onChange}
       >
         <Icon name="calendar-outline" size={18} tone="onBrand" />
-        <AppText centred variant="strong" tone="onBrand">
+        <AppText centred variant="subtitle" tone="onBrand">
           {longDate(date)}
         </AppText>
       </DatePicker>

@@ -98,7 +98,7 @@ export function ResultsScreen({ route, navigation }) {
     <View style={[CONTENT, { paddingVertical: SPACE.m }]}>
       <Choices
         label={t('form.region')}
-        options={SELECTABLE.map((value) => ({ value, label: t(`regions.${value}`) }))}
+        options={SELECTABLE.map((value) => ({ value, label: t(`shortRegions.${value}`) }))}
         value={region}
         onChange={(next) => select({ region: next })}
       />
