@@ -40,7 +40,7 @@ export default defineConfig([
     plugins: { import: importPlugin },
   },
   {
-    files: ['*.js', 'server/**', 'scripts/**', 'bench/**', 'e2e/**'],
+    files: ['*.js', 'rules/test/**', 'server/**', 'scripts/**', 'bench/**', 'e2e/**'],
     languageOptions: { globals: globals.node },
   },
   {
