@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { drawWindow, getStation } from '../../../../rules';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -24,7 +24,8 @@ function useOutcome(ticket, { trySample }) {
 
 export function CheckTable({ ticket, check }) {
   const { result, outcome } = useOutcome(ticket, check);
-  return <TicketDrawTable result={result} outcome={outcome} />;
+  // The table is below the fold, so the verdict does not wait for it to be drawn.
+  return <TicketDrawTable result={useDeferredValue(result)} outcome={outcome} />;
 }
 
 /** One check of one ticket: asks the server, shows the answer, and offers to save. Mount anew for each check. */

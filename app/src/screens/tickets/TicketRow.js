@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { drawWindow, getStation, vietnamTime } from '../../../../rules';
@@ -50,29 +50,44 @@ function Details({ ticket }) {
   );
 }
 
-export const TicketRow = memo(function TicketRow({ ticket, onOpen, onDelete }) {
+function Underlay() {
   const { t } = useTexts();
-  const styles = useStyles();
-  const swipeable = useRef(null);
-  const isSwiped = useRef(false);
-
-  // The list recycles rows, so the next ticket must not inherit an open swipe.
-  useEffect(() => {
-    if (isSwiped.current) swipeable.current?.reset();
-    isSwiped.current = false;
-  }, [ticket.id]);
-
-  async function deleteSwiped() {
-    if (!(await onDelete(ticket))) swipeable.current?.close();
-  }
-
-  const underlay = () => (
-    <View aria-hidden style={styles.underlay}>
+  return (
+    <View aria-hidden style={useStyles().underlay}>
       <Icon name="trash" tone="onBrand" />
       <AppText variant="fixed" tone="onBrand">
         {t('tickets.delete')}
       </AppText>
     </View>
+  );
+}
+
+const renderUnderlay = () => <Underlay />;
+
+export const TicketRow = memo(function TicketRow({ ticket, onOpen, onDelete }) {
+  const { t } = useTexts();
+  const styles = useStyles();
+  const swipeable = useRef(null);
+  const isSwiped = useRef(false);
+  const shown = useRef(ticket);
+
+  // The list recycles rows, so the next ticket must not inherit an open swipe.
+  useEffect(() => {
+    if (isSwiped.current && shown.current.id !== ticket.id) {
+      swipeable.current?.reset();
+      isSwiped.current = false;
+    }
+    shown.current = ticket;
+  }, [ticket]);
+
+  // The same for every ticket: new handlers would make each recycled row build its gestures again.
+  const swipeHandlers = useMemo(
+    () => ({
+      onSwipeableOpenStartDrag: () => (isSwiped.current = true),
+      onSwipeableClose: () => (isSwiped.current = false),
+      onSwipeableWillOpen: async () => (await onDelete(shown.current)) || swipeable.current?.close(),
+    }),
+    [onDelete],
   );
 
   return (
@@ -80,10 +95,8 @@ export const TicketRow = memo(function TicketRow({ ticket, onOpen, onDelete }) {
       ref={swipeable}
       containerStyle={styles.container}
       rightThreshold={70}
-      renderRightActions={underlay}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableWillOpen={deleteSwiped}
-      onSwipeableClose={() => (isSwiped.current = false)}
+      renderRightActions={renderUnderlay}
+      {...swipeHandlers}
     >
       <View style={styles.cover}>
         <Touchable
