@@ -45,3 +45,8 @@ export const isTrustedReading = (reading, today) =>
 
 export const isSameTicket = (a, b) =>
   a.number === b.number && a.stationId === b.stationId && a.drawDate === b.drawDate;
+
+/** What identifies a ticket, and so what a photo must yield. */
+export const TICKET_FIELDS = ['number', 'stationId', 'drawDate'];
+
+export const isSettled = ({ status }) => status === 'won' || status === 'lost';

@@ -1,7 +1,6 @@
-import { addDays, vietnamDate } from '../../../rules';
+import { addDays, isSettled, vietnamDate } from '../../../rules';
 import { createCollection } from './collection';
 import { stationMessage, ticketMessage } from './messages';
-import { isSettled } from './ticketVerdict';
 
 const STATION_EVENTS_KEPT_DAYS = 7;
 

@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
-import { addDays, CLAIM_DAYS, getStation, HOUR_MS } from '../../../rules';
-import { isSettled } from './ticketVerdict';
+import { addDays, CLAIM_DAYS, getStation, HOUR_MS, isSettled } from '../../../rules';
 
 const PARALLEL_REQUESTS = 4;
 

@@ -14,8 +14,6 @@ export const UNCHECKED = {
   corrected: false,
 };
 
-export const isSettled = ({ status }) => status === 'won' || status === 'lost';
-
 // A withdrawn result gets its own 24 hours to come back.
 function isMissing(result, answeredAt) {
   if (result.sample || !answeredAt) return false;

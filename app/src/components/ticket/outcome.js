@@ -3,8 +3,6 @@ import { checkTicket, drawStage } from '../../../../rules';
 
 export const hasVerdict = ({ kind }) => kind === 'won' || kind === 'lost';
 
-export const isBeforeResult = ({ kind }) => kind === 'upcoming' || kind === 'drawing';
-
 export const verdictOutcome = (hits, total, sample) => ({
   kind: hits.length > 0 ? 'won' : 'lost',
   hits,

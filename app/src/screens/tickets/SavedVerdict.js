@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { isSettled } from '../../../../rules';
 import { Button } from '../../components/Button';
 import { outcomeOf, verdictOutcome } from '../../components/ticket/outcome';
 import { VerdictCard } from '../../components/ticket/VerdictCard';
@@ -7,7 +8,7 @@ import { useWrite } from '../../contexts/ToastContext';
 
 /** A stored verdict shows at once, offline too. A ticket without one says why it has none. */
 export function savedOutcome(ticket, { result, isFresh, trouble, now }) {
-  if (ticket.status === 'won' || ticket.status === 'lost') {
+  if (isSettled(ticket)) {
     return verdictOutcome(ticket.hits, ticket.prizeAmount, ticket.sample);
   }
   if (ticket.status === 'error' && !result?.sample) return { kind: 'missing', hits: [] };
