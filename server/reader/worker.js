@@ -1,4 +1,4 @@
-import { loadModels } from './models.js';
+import { loadModels } from './models/loadModels.js';
 import { serveTasks } from './pool/serveTasks.js';
 import { readTicket } from './readTicket.js';
 
