@@ -49,7 +49,7 @@ export default defineConfig([
   },
   { files: ['app/**/*.js'], extends: [expo] },
   {
-    files: ['app/*.config.js', 'app/plugins/**', 'app/test/**'],
+    files: ['app/*.config.js', 'app/metro/**', 'app/plugins/**', 'app/test/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {

@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const usedCharacters = require('./metro/usedCharacters');
 
 const config = getDefaultConfig(__dirname);
 
@@ -15,7 +16,9 @@ config.transformer.getTransformOptions = async (_, { dev, platform }) => {
   return { transform: { experimentalImportSupport: true, inlineRequires: true } };
 };
 
-// Metro would otherwise reuse modules compiled for another address.
-config.cacheVersion = `server:${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
+config.transformer.assetPlugins = [require.resolve('./metro/subsetFonts')];
+
+// Metro would otherwise reuse modules compiled for another address, or for other fonts.
+config.cacheVersion = JSON.stringify([process.env.EXPO_PUBLIC_API_URL, usedCharacters]);
 
 module.exports = config;

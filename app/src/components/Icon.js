@@ -1,15 +1,19 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { CENTRED, RADIUS, useColours } from '../styles/theme';
 
 export const ICON_FONT = Ionicons.font;
 
-/** Decorative: whatever it means must also be said in text or in a label. */
-export function Icon({ name, size = 22, tone = 'text' }) {
+/**
+ * Decorative: whatever it means must also be said in text or in a label.
+ * Write each `name` out in full, since a build keeps only the icons that it finds in the source.
+ */
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }) {
   return <Ionicons aria-hidden name={name} size={size} color={useColours()[tone]} />;
-}
+});
 
-export function IconTile({ name, size = 42, tone = 'accent' }) {
+export const IconTile = memo(function IconTile({ name, size = 42, tone = 'accent' }) {
   const backgroundColor = useColours()[`${tone}Tint`];
   return (
     <View
@@ -21,4 +25,4 @@ export function IconTile({ name, size = 42, tone = 'accent' }) {
       <Icon name={name} size={size / 2} tone={tone === 'accent' ? 'brand' : tone} />
     </View>
   );
-}
+});

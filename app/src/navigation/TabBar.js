@@ -6,7 +6,12 @@ import { Touchable } from '../components/Touchable';
 import { useTexts } from '../contexts/ServicesContext';
 import { AD_SLOT, CENTRED, RADIUS, SPACE, themedStyles } from '../styles/theme';
 
-const ICONS = { Home: 'home', Results: 'grid', Tickets: 'ticket', Favourites: 'heart' };
+const ICONS = {
+  Home: { active: 'home', idle: 'home-outline' },
+  Results: { active: 'grid', idle: 'grid-outline' },
+  Tickets: { active: 'ticket', idle: 'ticket-outline' },
+  Favourites: { active: 'heart', idle: 'heart-outline' },
+};
 
 function Tab({ route, isActive, navigation }) {
   const { t } = useTexts();
@@ -29,7 +34,7 @@ function Tab({ route, isActive, navigation }) {
         </View>
       ) : (
         <Icon
-          name={isActive ? ICONS[route.name] : `${ICONS[route.name]}-outline`}
+          name={ICONS[route.name][isActive ? 'active' : 'idle']}
           size={24}
           tone={isActive ? 'brand' : 'outline'}
         />
