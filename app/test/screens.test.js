@@ -158,6 +158,23 @@ describe('checking a ticket', () => {
   });
 });
 
+test('an opened ticket shows a corrected verdict that a full phone cannot store', async () => {
+  const { tickets, prefs } = await world.launch();
+  await prefs.set('disclaimerSeen', true);
+  await tickets.save({ ...PAST_DRAW, number: '123457' });
+  await pass();
+  world.close();
+  world.publish({ G8: ['57'] }, PAST_DRAW);
+  world.device.storage.multiSet = () => Promise.reject(new Error('Disk full'));
+
+  await openApp();
+  await press(/Tickets$/, 'tab');
+  expect(screen.getByText(/Your phone may be out of space/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /123457/ })).toHaveTextContent(/No prize/);
+  await press(/123457/);
+  expect(screen.getByText(WIN)).toBeOnTheScreen();
+});
+
 describe('notifications', () => {
   test('with the app closed and no background run, one reminder rings and leads to the verdicts', async () => {
     const { notifications } = world.device;

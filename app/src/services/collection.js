@@ -14,15 +14,20 @@ export function createCollection({ storage, name, isValid }) {
   const inTurn = pLimit(1);
   const records = new Map();
   const damagedIds = new Set();
+  const storedAs = new WeakMap();
   const store = createStore(() => ({ status: 'loading', list: [], damaged: 0, writeFailed: false }));
 
   const publish = (state) =>
     store.setState({ list: [...records.values()], damaged: damagedIds.size, ...state });
 
+  // An unchanged record stays the same object, so nothing checks or draws it again.
   function decode(id, text) {
+    if (storedAs.get(records.get(id)) === text) return records.get(id);
     try {
       const { version, record } = JSON.parse(text);
-      return version === FORMAT_VERSION && record.id === id && isValid(record) ? record : null;
+      if (version !== FORMAT_VERSION || record.id !== id || !isValid(record)) return null;
+      storedAs.set(record, text);
+      return record;
     } catch {
       return null;
     }
@@ -43,7 +48,8 @@ export function createCollection({ storage, name, isValid }) {
     try {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
       const entries = await storage.multiGet(keys);
-      records.clear();
+      const present = new Set(keys);
+      for (const id of records.keys()) if (!present.has(keyOf(id))) records.delete(id);
       damagedIds.clear();
       mirror(entries);
       publish({ status: 'ready' });

@@ -68,6 +68,7 @@ export function createTickets({ storage, photoFiles, clock, newId, report, onEdi
     load: saved.load,
     reload: saved.reload,
     holds,
+    withResult: applyResult,
 
     /**
      * Resolves to `saved`, `savedWithoutPhoto` or `alreadySaved`. `shownResult` is the result whose
@@ -146,13 +147,16 @@ export function createTickets({ storage, photoFiles, clock, newId, report, onEdi
           }
           return next;
         };
-        const isChanged = (ticket) => byDate.has(ticket.drawDate) && settle(ticket) !== ticket;
-        const ids = saved
-          .list()
-          .filter(isChanged)
-          .map(({ id }) => id);
+        const settled = new Map();
+        for (const ticket of saved.list()) {
+          const next = settle(ticket);
+          if (next !== ticket) settled.set(ticket, next);
+        }
+        const ids = [...settled.keys()].map(({ id }) => id);
         const updatedAt = timestamp();
-        if (ids.length > 0) await saved.update(ids, (ticket) => ({ ...settle(ticket), updatedAt }));
+        // A ticket that another tab has changed meanwhile is a new object, and is settled as it is now.
+        const update = (ticket) => ({ ...(settled.get(ticket) ?? settle(ticket)), updatedAt });
+        if (ids.length > 0) await saved.update(ids, update);
         return ids;
       }),
 

@@ -12,7 +12,7 @@ export function savedOutcome(ticket, { result, isFresh, trouble, now }) {
     return verdictOutcome(ticket.hits, ticket.prizeAmount, ticket.sample);
   }
   if (ticket.status === 'error' && !result?.sample) return { kind: 'missing', hits: [] };
-  // Only the checker gives a saved ticket its verdict, a moment after a complete result comes.
+  // A complete result that left the ticket unsettled is older than what the ticket knows.
   const isTellable = isFresh && (result?.status !== 'complete' || (result.sample && !ticket.trySample));
   return outcomeOf(ticket, {
     result: isTellable ? result : undefined,

@@ -46,8 +46,11 @@ function TicketEditor({ ticket, navigation, scroll }) {
 
   // Asking for the draw here is what checks a settled ticket again when it is opened.
   const state = useStationResult(getStation(ticket.stationId), ticket.drawDate);
-  const outcome = savedOutcome(ticket, { ...state, now: useNow() });
-  const isApplied = state.result?.updatedAt === ticket.resultUpdatedAt;
+  // A full phone cannot store a new verdict or a correction, but must still show it.
+  const checked =
+    state.isFresh && state.result ? tickets.withResult(ticket, state.result, state.reply.answeredAt) : ticket;
+  const outcome = savedOutcome(checked, { ...state, now: useNow() });
+  const isApplied = state.result?.updatedAt === checked.resultUpdatedAt;
 
   function change(fields) {
     setRefusal(null);
