@@ -16,9 +16,19 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
+// Looking a key up is most of a translation's cost, which shows with a thousand tickets, so it is done once.
+function translator(language) {
+  const templates = new Map();
+  return function t(key, values) {
+    if (!templates.has(key)) templates.set(key, i18n.t(key, { lng: language, returnObjects: true }));
+    const template = templates.get(key);
+    return values ? i18n.services.interpolator.interpolate(template, values, language, {}) : template;
+  };
+}
+
 // Numbers and dates are formatted here because Hermes's Intl differs from one system to the next.
 function createTexts(language) {
-  const t = i18n.getFixedT(language);
+  const t = translator(language);
   const count = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, t('format.thousands'));
   const weekday = (date) => t(`weekdays.${weekdayOf(date)}`);
   const prizeName = (tier) =>

@@ -60,7 +60,7 @@ export function VietlottTable({ draw }) {
       {draw.tiers.map((tier) => (
         <View key={tier.name} style={[styles.line, styles.tier]}>
           <View style={styles.tierName}>
-            <AppText>{t('vietlott.tiers', { returnObjects: true })[tier.name] ?? tier.name}</AppText>
+            <AppText>{t('vietlott.tiers')[tier.name] ?? tier.name}</AppText>
             <AppText variant="caption" tone="secondary">
               {money(tier.amount)}
             </AppText>
