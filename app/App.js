@@ -10,12 +10,12 @@ import { ICON_FONT } from './src/components/Icon';
 import { ServicesProvider } from './src/contexts/ServicesContext';
 import { ToastProvider } from './src/contexts/ToastContext';
 import { AppNavigator } from './src/navigation/AppNavigator';
-import { COLUMN, useColours } from './src/styles/theme';
+import { COLUMN, ThemeProvider, useColours } from './src/styles/theme';
 import { FONT_FILES } from './src/styles/typography';
 
 SplashScreen.preventAutoHideAsync();
 
-export function App({ services }) {
+function ThemedApp({ services }) {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
   // A browser swaps fonts in as they arrive, so it need not wait for them.
   const canShowText = areFontsLoaded || Boolean(fontError) || Platform.OS === 'web';
@@ -40,3 +40,9 @@ export function App({ services }) {
     </GestureHandlerRootView>
   );
 }
+
+export const App = (props) => (
+  <ThemeProvider>
+    <ThemedApp {...props} />
+  </ThemeProvider>
+);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, ROW, SPACE, useColours } from '../styles/theme';
 import { AppText } from './AppText';
@@ -13,7 +14,7 @@ const BADGE = {
 };
 
 /** A status, told by icon and word as well as by colour. */
-export function Badge({ label, icon, tone, variant = 'label' }) {
+export const Badge = memo(function Badge({ label, icon, tone, variant = 'label' }) {
   return (
     <View style={[BADGE, { backgroundColor: useColours()[`${tone}Tint`] }]}>
       <Icon name={icon} size={16} tone={tone} />
@@ -22,4 +23,4 @@ export function Badge({ label, icon, tone, variant = 'label' }) {
       </AppText>
     </View>
   );
-}
+});

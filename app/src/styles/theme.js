@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 const BRAND = {
@@ -63,7 +64,14 @@ export const COLUMN = { width: '100%', maxWidth: 560, alignSelf: 'center' };
 export const ROW = { flexDirection: 'row', alignItems: 'center' };
 export const CENTRED = { alignItems: 'center', justifyContent: 'center' };
 
-export const useColours = () => (useColorScheme() === 'dark' ? DARK : LIGHT);
+const ColoursContext = createContext(LIGHT);
+
+/** Follows the system's light or dark setting, once for the whole app. */
+export function ThemeProvider({ children }) {
+  return <ColoursContext value={useColorScheme() === 'dark' ? DARK : LIGHT}>{children}</ColoursContext>;
+}
+
+export const useColours = () => useContext(ColoursContext);
 
 /** Makes a hook that gives the styles for the current colours. */
 export function themedStyles(define) {

@@ -48,7 +48,6 @@ function NumberField({ draft, marks, onChange, onSubmit }) {
         autoComplete="off"
         value={draft.number}
         onChangeText={(number) => onChange({ number })}
-
         onSubmitEditing={onSubmit}
       />
     </Field>
@@ -162,11 +161,7 @@ export function TicketForm({ draft, doubtful = [], showProblems, onChange, onSub
 
   return (
     <Card>
-      <NumberField
-        {...fieldProps('number', isNumberTooLong)}
-
-        onSubmit={onSubmit}
-      />
+      <NumberField {...fieldProps('number', isNumberTooLong)} onSubmit={onSubmit} />
       <StationField {...fieldProps('stationId', false)} />
       <DateField {...fieldProps('drawDate', Boolean(draft.drawDate))} />
       <Field label={t('form.region')}>

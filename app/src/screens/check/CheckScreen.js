@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useReducer, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { findStation, isValidTicket } from '../../../../rules';
 import { Button } from '../../components/Button';
+import { SlideIn } from '../../components/Card';
 import { Header } from '../../components/Header';
 import { ScrollingScreen, useScrollReset } from '../../components/Screen';
 import { draftOf, EMPTY_DRAFT } from '../../components/ticket/draft';
@@ -65,7 +66,9 @@ export function CheckScreen({ route }) {
           onAnother={checkAnother}
         />
       ) : (
-        <PhotoCard photo={photo} scan={scan} scanner={scanner} />
+        <SlideIn>
+          <PhotoCard photo={photo} scan={scan} scanner={scanner} />
+        </SlideIn>
       )}
       <TicketForm
         draft={draft}

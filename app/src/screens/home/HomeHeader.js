@@ -21,7 +21,6 @@ export function HomeHeader() {
         <Heading level={1} variant="headline" style={{ flex: 1 }}>
           {t('home.title')}
         </Heading>
-
         <Button
           kind="quiet"
           label={otherLanguage.toUpperCase()}
