@@ -8,7 +8,7 @@ export const APP = join(ROOT, 'app');
 
 const EXPO = join(APP, 'node_modules/expo/bin/cli');
 const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-const APP_SOURCES = ['app/src', 'app/assets', 'rules'];
+const APP_SOURCES = ['app/src', 'app/assets', 'app/metro', 'rules'];
 const APP_FILES = ['App.js', 'index.js', 'app.json', 'metro.config.js', 'package-lock.json'];
 
 const spawnOptions = ({ cwd = ROOT, env } = {}) => ({
