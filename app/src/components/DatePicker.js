@@ -1,12 +1,15 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { vietnamDate, vietnamInstant } from '../../../rules';
 import { useTexts, useToday } from '../contexts/ServicesContext';
-import { useColours } from '../styles/theme';
+import { SPACE, useColours } from '../styles/theme';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Touchable } from './Touchable';
+
+// iOS gives its calendar a width of its own, which is more than a small phone's dialog has.
+const IOS_CALENDAR_WIDTH = 330;
 
 const toDate = (date, time) => (date ? new Date(vietnamInstant(date, time)) : undefined);
 const fromDate = (picked) => vietnamDate(picked.getTime());
@@ -16,6 +19,7 @@ export function DatePicker({ label, value, min, max, onChange, style, children }
   const { t, language, longDate } = useTexts();
   const { brand } = useColours();
   const today = useToday();
+  const scale = Math.min(1, (useWindowDimensions().width - 2 * SPACE.l) / IOS_CALENDAR_WIDTH);
   const [browsed, setBrowsed] = useState(null);
 
   const calendarAt = (date) => ({
@@ -27,6 +31,7 @@ export function DatePicker({ label, value, min, max, onChange, style, children }
   });
 
   function open() {
+    Keyboard.dismiss();
     if (Platform.OS !== 'android') return setBrowsed(value ?? today);
     return DateTimePickerAndroid.open({
       ...calendarAt(value ?? today),
@@ -51,6 +56,7 @@ export function DatePicker({ label, value, min, max, onChange, style, children }
             display="inline"
             locale={language}
             accentColor={brand}
+            style={{ alignSelf: 'center', transform: [{ scale }] }}
             onValueChange={(_, picked) => setBrowsed(fromDate(picked))}
           />
           <Button label={t('common.done')} onPress={confirm} />

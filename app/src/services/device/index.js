@@ -32,7 +32,8 @@ export const device = {
   deviceNow: () => Date.now(),
   // randomUUID is missing from browsers on a plain-HTTP home network.
   newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
-  speak: (text) => AccessibilityInfo.announceForAccessibility(text),
+  // Queued, so that VoiceOver finishes naming the tapped button first. Browsers have no such call.
+  speak: (text) => AccessibilityInfo.announceForAccessibilityWithOptions?.(text, { queue: true }),
   celebrate: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
 
   onForeground(listener) {

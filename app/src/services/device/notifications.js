@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 const CHANNEL = 'results';
 
@@ -18,8 +19,17 @@ const schedule = ({ id, title, body, link }, trigger) =>
     trigger: { ...trigger, channelId: CHANNEL },
   });
 
+async function statusOf({ status, canAskAgain }) {
+  if (Platform.OS !== 'android') return status;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL);
+  // From Android 13 the library says denied before anyone was asked. Asking is what makes the channel.
+  if (!channel) return status === 'denied' && canAskAgain ? 'undetermined' : status;
+  // A channel that is switched off drops everything, while the permission stays granted.
+  return channel.importance === Notifications.AndroidImportance.NONE ? 'denied' : status;
+}
+
 export const notifications = {
-  permission: async () => (await Notifications.getPermissionsAsync()).status,
+  permission: async () => statusOf(await Notifications.getPermissionsAsync()),
 
   async requestPermission(channelName) {
     // Android shows its prompt only once a channel exists. On iOS this does nothing.
@@ -27,7 +37,7 @@ export const notifications = {
       name: channelName,
       importance: Notifications.AndroidImportance.HIGH,
     });
-    return (await Notifications.requestPermissionsAsync()).status;
+    return statusOf(await Notifications.requestPermissionsAsync());
   },
 
   // A trigger with a channel and no type fires at once.
