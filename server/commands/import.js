@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 import { SingleBar } from 'cli-progress';
-import { groupBy } from '../gate/draw.js';
+import { groupBy } from '../groupBy.js';
 import { importRows } from '../importers/importRows.js';
 import { readRows } from '../importers/readRows.js';
 

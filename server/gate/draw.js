@@ -1,6 +1,7 @@
 // Checks that every kind of draw shares.
 import { isDeepStrictEqual } from 'node:util';
 import { formatDate, isDate, vietnamTime } from '../../rules/index.js';
+import { groupBy } from '../groupBy.js';
 import { conflict, quote } from './refusal.js';
 
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
@@ -9,22 +10,14 @@ export const dateProblem = (date) => (isDate(date) ? null : `date ${quote(date)}
 
 export const sampleProblem = ({ sample }) => (sample ? 'sample results are invented and never stored' : null);
 
+export const withWeekday = (date) => formatDate(date, 'dddd DD/MM/YYYY');
+
 export const wrongDay = ({ name, drawDays }, date) =>
-  `${name} does not draw on ${formatDate(date, 'dddd DD/MM/YYYY')}; ` +
+  `${name} does not draw on ${withWeekday(date)}; ` +
   `it draws on ${drawDays.map((day) => WEEKDAYS[day]).join(', ')}`;
 
 export const notStarted = (name, date, start) =>
   `${name} has not drawn yet: the draw starts at ${vietnamTime(start)} on ${formatDate(date)}, Vietnam time`;
-
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
 
 /**
  * Settles entries that name the same draw. Exact repeats count once. Where they differ there is no

@@ -44,6 +44,14 @@ export function shortfall(region, prizes) {
   return short.length ? short.join(', ') : null;
 }
 
+// Some sources fill a draw that they lack with zeros, and every ticket would lose against it.
+function placeholderProblem(region, prizes) {
+  const isAllZeros = prizes.every(({ numbers }) => numbers.every((number) => Number(number) === 0));
+  return isAllZeros && resultStatus(region, prizes) === 'complete'
+    ? 'every number is zero, so this is no draw'
+    : null;
+}
+
 // `claimed` is the status that a file gives; the operator's route leaves it to be derived.
 function statusProblem(region, prizes, claimed) {
   const status = resultStatus(region, prizes);
@@ -63,6 +71,7 @@ export function resultProblem(submission, now) {
     dateProblem(date) ??
     scheduleProblem(station, date, now) ??
     prizesProblem(station.region, prizes) ??
+    placeholderProblem(station.region, prizes) ??
     codesProblem(station.region, specialCodes) ??
     statusProblem(station.region, prizes, status)
   );

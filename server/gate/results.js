@@ -2,7 +2,8 @@
 import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { formatDate, getStation, numbersOf, PRIZE_TABLES, resultStatus } from '../../rules/index.js';
-import { groupBy, settleRepeats } from './draw.js';
+import { groupBy } from '../groupBy.js';
+import { settleRepeats } from './draw.js';
 import { conflict, invalid, isChange, needsCorrection } from './refusal.js';
 import { resultProblem } from './resultChecks.js';
 
@@ -58,14 +59,14 @@ function whatDiffers(previous, next) {
   return differing.join('; ') || 'the series codes differ';
 }
 
-function objection(entry, { result: previous, fingerprint }, next, fromFile) {
+function objection(entry, previous, next, takenBack) {
   if (next.status === 'pending') return `${entry.label} is published, and this would withdraw it`;
   if (previous.status === 'complete')
     return `${entry.label} is already complete: ${whatDiffers(previous, next)}`;
-  // Loading an old file again must not undo a withdrawal.
-  if (fromFile && fingerprint && fingerprint === entry.fingerprint)
-    return `these numbers were withdrawn from ${entry.label}`;
-  return null;
+  const isTakenBack = takenBack
+    .get(entry.key)
+    ?.some(({ prizes }) => fingerprintOf(prizes) === entry.fingerprint);
+  return isTakenBack ? `these numbers were withdrawn from ${entry.label}` : null;
 }
 
 function changeName(previous, next) {
@@ -74,7 +75,7 @@ function changeName(previous, next) {
   return previous.status === 'complete' ? 'corrected' : 'updated';
 }
 
-function decide(entry, stored, { now, correction, fromFile }) {
+function decide(entry, stored, { now, correction, takenBack }) {
   const previous = stored?.result;
   const next = { ...entry.draft };
   const codes = next.status === 'pending' ? [] : (entry.specialCodes ?? previous?.specialCodes ?? []);
@@ -88,14 +89,13 @@ function decide(entry, stored, { now, correction, fromFile }) {
     if (isComplete && !correction && stored.fingerprint === entry.fingerprint) next.prizes = previous.prizes;
     if (isDeepStrictEqual({ ...next, updatedAt: previous.updatedAt }, previous))
       return { change: 'unchanged', result: previous };
-    const reason = correction ? null : objection(entry, stored, next, fromFile);
+    const reason = correction ? null : objection(entry, previous, next, takenBack);
     if (reason) return needsCorrection(reason);
   }
   return {
     change: changeName(previous, next),
     result: { ...next, updatedAt: nextStamp(entry, previous, now) },
-    // A withdrawn draw remembers which numbers it held.
-    fingerprint: next.status === 'pending' ? (stored?.fingerprint ?? null) : entry.fingerprint,
+    fingerprint: entry.fingerprint,
     previous,
   };
 }
@@ -120,9 +120,10 @@ function findCopies(entries, stored) {
 
 /**
  * The outcome of each drafted entry. `stored` maps keys to `{ result, fingerprint }` for every stored
- * draw that shares a key or a fingerprint with one of them.
+ * draw that shares a key or a fingerprint with one of them. Only a correction brings back a version in `barred`.
  */
-export function decideResults(entries, stored, options) {
+export function decideResults(entries, stored, { now, correction, barred }) {
+  const options = { now, correction, takenBack: groupBy(barred, resultKey) };
   const undecided = () => entries.filter(({ outcome }) => !outcome);
   settleRepeats(undecided(), ({ draft, specialCodes }) => [draft, specialCodes]);
   for (const entry of undecided()) entry.outcome = decide(entry, stored.get(entry.key), options);

@@ -90,7 +90,8 @@ function drawProblem(draw, now) {
   );
 }
 
-function draftDraw(submission, now) {
+/** An entry for a submission, with an `outcome` if it is invalid. */
+export function draftVietlott(submission, now) {
   const problem = drawProblem(submission, now);
   if (problem) return { outcome: invalid(problem) };
   const { game, drawNo, date, numbers, bonus = null, jackpot1, jackpot2 = null } = submission;
@@ -103,8 +104,10 @@ function draftDraw(submission, now) {
 const dayMark = ({ game, date }) => `${game} ${date}`;
 const numbersMark = ({ game, numbers, jackpot1 }) => `${game} ${numbers.toSorted()} ${jackpot1}`;
 
-/** The outcome of each submission, given every stored draw. */
-export function decideVietlott(submissions, stored, { now, correction }) {
+/** The outcome of each entry, given every stored draw. Only a correction brings back a version in `barred`. */
+export function decideVietlott(entries, stored, { correction, barred }) {
+  const isTakenBack = (draw) =>
+    barred.some(({ replacedAt, change, ...version }) => isDeepStrictEqual(version, draw));
   const byKey = new Map(stored.map((draw) => [vietlottKey(draw), draw]));
   const marksOf = (draw) => [dayMark(draw), numbersMark(draw)];
   const holders = new Map(stored.flatMap((draw) => marksOf(draw).map((mark) => [mark, draw])));
@@ -113,6 +116,8 @@ export function decideVietlott(submissions, stored, { now, correction }) {
     const previous = byKey.get(key);
     if (isDeepStrictEqual(draw, previous)) return { change: 'unchanged', result: previous };
     if (previous && !correction) return needsCorrection(`${label} is already published, and differs`);
+    if (!correction && isTakenBack(draw))
+      return needsCorrection(`these numbers were withdrawn from ${label}`);
     const [sameDay, sameNumbers] = marksOf(draw).map((mark) => holders.get(mark));
     if (sameDay && sameDay !== previous)
       return conflict('date-taken', `${formatDate(draw.date)} already has ${describe(sameDay)}`);
@@ -123,7 +128,6 @@ export function decideVietlott(submissions, stored, { now, correction }) {
     return { change: previous ? 'corrected' : 'added', result: draw, previous };
   }
 
-  const entries = submissions.map((submission) => draftDraw(submission, now));
   settleRepeats(
     entries.filter(({ outcome }) => !outcome),
     ({ draw }) => draw,

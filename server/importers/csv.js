@@ -1,14 +1,14 @@
 // A table with one draw to a row, as spreadsheets save it.
 import { parse } from 'csv-parse/sync';
 import { drawsOn, stationsOn } from '../../rules/index.js';
-import { groupBy } from '../gate/draw.js';
 import { quote } from '../gate/refusal.js';
 import { noNorthernDraw, shortfall } from '../gate/resultChecks.js';
+import { groupBy } from '../groupBy.js';
 import { csvOptions, findHeader } from './csvHeader.js';
 import { monthFirstRow, readDate } from './dates.js';
 import { splitCodes } from './labels.js';
 import { splitLines } from './lines.js';
-import { isShort, restoreLostZeros } from './lostZeros.js';
+import { describeRestored, isShort, restoreLostZeros } from './lostZeros.js';
 import { readPrizeCells } from './prizeCells.js';
 import { namesTheNorth, stationNamed } from './stations.js';
 
@@ -53,7 +53,7 @@ function unknownStation({ stationText }, prizes) {
   return short ? `${problem}; ${short}` : problem;
 }
 
-function toRecord(row, whyNoZeros) {
+function toRecord(row) {
   const { date, dateText, region, codes } = row;
   const prizes = prizesOf(row);
   if (row.overflows)
@@ -62,13 +62,7 @@ function toRecord(row, whyNoZeros) {
   if (!region) return { problem: unknownStation(row, prizes) };
   const station = row.station ?? stationsOn('N', date)[0];
   if (!station) return { problem: noNorthernDraw(date) };
-  const short = whyNoZeros && row.cells.find(isShort);
-  if (short) {
-    const { tier, numbers, digits } = short;
-    return {
-      problem: `${tier} number "${numbers[0]}" must be ${digits} digits; no zero is added, as ${whyNoZeros}`,
-    };
-  }
+  if (row.problem) return { problem: row.problem };
   return {
     record: { stationId: station.id, date, prizes, specialCodes: codes.length > 0 ? codes : undefined },
   };
@@ -103,6 +97,9 @@ function readRecords(lines, { line: headerLine, delimiter, columns }) {
 
 const fitsSchedule = ({ station, region }, date) => (station ? drawsOn(station.id, date) : region === 'N');
 
+const endsInShortNumber = (row) =>
+  row?.cells.some((cell) => cell.position === row.lastPosition && isShort(cell));
+
 export function readCsv(text) {
   const lines = splitLines(text);
   const header = findHeader(lines);
@@ -120,16 +117,10 @@ export function readCsv(text) {
   }
 
   // A file cut off inside its last number looks like one that lost a zero there.
-  const unfinished = lines.at(-1).trim() ? rows.at(-1) : undefined;
-  const mayBeCutOff = unfinished?.cells.some(
-    (cell) => cell.position === unfinished.lastPosition && isShort(cell),
-  );
-  const { restored, whyNot } = restoreLostZeros(rows);
-  return {
-    rows: rows.map((row) => ({
-      line: row.line,
-      ...(mayBeCutOff && row === unfinished && !whyNot ? { problem: CUT_OFF } : toRecord(row, whyNot)),
-    })),
-    note: restored > 0 ? `leading zeros restored in ${restored} cells` : null,
-  };
+  const mayBeCutOff = lines.at(-1).trim() && endsInShortNumber(rows.at(-1));
+  const restoredRows = restoreLostZeros(rows);
+  if (mayBeCutOff) restoredRows.at(-1).problem ??= CUT_OFF;
+  const read = restoredRows.map((row) => ({ line: row.line, ...toRecord(row) }));
+  const restored = restoredRows.flatMap((row, index) => (read[index].record && row.restored) ?? []);
+  return { rows: read, note: describeRestored(restored) };
 }

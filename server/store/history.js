@@ -1,4 +1,4 @@
-import { recordsOf } from './queries.js';
+import { inChunks, recordsOf } from './queries.js';
 
 /** Keeps the version that each change replaced. */
 export async function keepEarlierVersions(transaction, changes, keyOf, { revision, now }) {
@@ -15,3 +15,11 @@ export async function keepEarlierVersions(transaction, changes, keyOf, { revisio
 
 export const earlierVersions = (db, key) =>
   recordsOf(db.selectFrom('earlier_versions').where('draw', '=', key).orderBy('revision', 'desc'));
+
+/** The earlier versions of many draws, in no order. */
+export async function earlierVersionsOfAll(db, keys) {
+  const chunks = [];
+  for (const chunk of inChunks(keys))
+    chunks.push(await recordsOf(db.selectFrom('earlier_versions').where('draw', 'in', chunk)));
+  return chunks.flat();
+}

@@ -1,6 +1,6 @@
 import { isChange } from '../gate/refusal.js';
 import { decideResults, draftResult, resultKey } from '../gate/results.js';
-import { earlierVersions, keepEarlierVersions } from './history.js';
+import { earlierVersions, earlierVersionsOfAll, keepEarlierVersions } from './history.js';
 import { inChunks, recordsOf, upsert } from './queries.js';
 
 // Every stored draw that the gate could need: those on the entries' dates, and those with their numbers.
@@ -28,6 +28,12 @@ async function loadRelated(transaction, entries) {
   return stored;
 }
 
+// What the draws that are not complete used to hold, so that an old file cannot undo a withdrawal.
+function loadTakenBack(transaction, stored) {
+  const keys = [...stored].filter(([, { result }]) => result.status !== 'complete').map(([key]) => key);
+  return earlierVersionsOfAll(transaction, keys);
+}
+
 const toRow = ({ result, fingerprint }) => ({
   date: result.date,
   station_id: result.stationId,
@@ -49,7 +55,8 @@ export function resultsStore(db, changeDraws) {
         transaction,
         entries.filter(({ draft }) => draft),
       );
-      const outcomes = decideResults(entries, stored, { now: turn.now, correction, fromFile });
+      const barred = fromFile ? await loadTakenBack(transaction, stored) : [];
+      const outcomes = decideResults(entries, stored, { now: turn.now, correction, barred });
       for (const chunk of inChunks(outcomes)) {
         const changes = chunk.filter(isChange);
         await upsert(transaction, 'results', ['date', 'station_id'], changes.map(toRow));

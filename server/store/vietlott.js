@@ -1,6 +1,6 @@
 import { isChange } from '../gate/refusal.js';
-import { decideVietlott, vietlottKey } from '../gate/vietlott.js';
-import { earlierVersions, keepEarlierVersions } from './history.js';
+import { decideVietlott, draftVietlott, vietlottKey } from '../gate/vietlott.js';
+import { earlierVersions, earlierVersionsOfAll, keepEarlierVersions } from './history.js';
 import { inChunks, recordsOf, upsert } from './queries.js';
 
 const allDraws = (db) => recordsOf(db.selectFrom('vietlott_draws').orderBy('game').orderBy('draw_no'));
@@ -13,12 +13,12 @@ const toRow = ({ result }) => ({
 });
 
 export function vietlottStore(db, changeDraws) {
-  const publishVietlott = (submissions, { correction = false } = {}) =>
+  const publishVietlott = (submissions, { correction = false, fromFile = false } = {}) =>
     changeDraws(async (transaction, turn) => {
-      const outcomes = decideVietlott(submissions, await allDraws(transaction), {
-        now: turn.now,
-        correction,
-      });
+      const entries = submissions.map((submission) => draftVietlott(submission, turn.now));
+      const keys = entries.flatMap(({ key }) => key ?? []);
+      const barred = fromFile ? await earlierVersionsOfAll(transaction, keys) : [];
+      const outcomes = decideVietlott(entries, await allDraws(transaction), { correction, barred });
       for (const changes of inChunks(outcomes.filter(isChange))) {
         await upsert(transaction, 'vietlott_draws', ['game', 'draw_no'], changes.map(toRow));
         await keepEarlierVersions(transaction, changes, vietlottKey, turn);

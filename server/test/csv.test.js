@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { formatDate, getStation, numbersOf } from '../../rules/index.js';
+import { readCsv } from '../importers/csv.js';
 import { draw, drawsUpTo, WEDNESDAY } from './support/draws.js';
 import { importContent } from './support/importing.js';
 
@@ -124,6 +125,11 @@ describe('no digit is invented', () => {
       /"71" must be 5 digits/,
     ],
     'from a rounded number': [changeCell(lost, 2, 'special', '3.57E+04'), /"3.57E\+04" must be 6 digits/],
+    'in a Special left as 0': [changeCell(lost, 2, 'special', '0'), /0 looks like a blank/],
+    'in a row with cells left as 0': [
+      changeCell(changeCell(lost, 2, 'prize1', '0'), 2, 'prize2', '0'),
+      /0 looks like a blank/,
+    ],
     'in a short row': [lost.with(2, lost[2].slice(0, 10)), /G4 has 3 of 7 numbers/],
     'in a row that overflows': [lost.with(2, [...lost[2], '12']), /more cells than the header/],
   };
@@ -152,6 +158,11 @@ describe('no digit is invented', () => {
     assert.deepEqual(stored, []);
     assert.match(problems[0], /every Special in the file is short/);
   });
+});
+
+test('a few restored numbers are named, for the operator to check, and a drawn 00000 is one', () => {
+  const { note } = readCsv(csv(changeCell(spread([CAN_THO], { number: withoutZeros }), 1, 'prize2', '0')));
+  assert.match(note, /check DB 035712 on line 2, G2 00000 on line 2, .*G3 00071 on line 2/);
 });
 
 test('each refused row has the line on which it starts', async (t) => {

@@ -8,6 +8,10 @@ const CAN_THO = draw('can-tho');
 const NORTH = draw('bac-ninh');
 const POWER = vietlottDraw('POWER655');
 const MEGA = vietlottDraw('MEGA645');
+const ZEROS = CAN_THO.prizes.map(({ tier, numbers }) => ({
+  tier,
+  numbers: numbers.map((number) => '0'.repeat(number.length)),
+}));
 
 const withTiers = (changes) => draw('can-tho', WEDNESDAY, changes);
 const verdicts = (outcomes) => outcomes.map(({ change, code }) => code ?? change);
@@ -24,6 +28,7 @@ describe('a result is refused for', () => {
     ['too many numbers', withTiers({ G8: ['11', '22'] }), /G8 has 2 numbers/],
     ['a short number', withTiers({ DB: ['35712'] }), /must be 6 digits/],
     ['a number that is not a string', withTiers({ G8: [56] }), /must be a string/],
+    ['nothing but zeros', { ...CAN_THO, prizes: ZEROS }, /every number is zero/],
     ['no numbers', firstTiers(CAN_THO, 0), /no numbers/],
     ['claiming to be complete', { ...firstTiers(CAN_THO, 8), status: 'complete' }, /DB is missing/],
     ['claiming to be pending', { ...CAN_THO, status: 'pending' }, /cannot have numbers/],
@@ -124,6 +129,29 @@ test('loading an old file does not bring withdrawn numbers back', async (t) => {
   assert.deepEqual(verdicts(await store.publishResults([withTiers({ G8: ['00'] })], { fromFile: true })), [
     'added',
   ]);
+});
+
+test('nor does it once the draw was corrected first, or is being typed again', async (t) => {
+  const store = await testStore(t);
+  const corrected = withTiers({ G8: ['00'] });
+  await store.publishResults([CAN_THO]);
+  await store.publishResults([corrected], { correction: true });
+  await store.withdrawResult('can-tho', WEDNESDAY);
+  await store.publishResults([firstTiers(withTiers({ G8: ['11'] }), 2)]);
+  for (const old of [CAN_THO, corrected])
+    assert.deepEqual(verdicts(await store.publishResults([old], { fromFile: true })), ['needs-correction']);
+  assert.deepEqual(verdicts(await store.publishResults([CAN_THO])), ['updated']);
+});
+
+test('a withdrawn Vietlott draw comes back from a file only as a correction', async (t) => {
+  const store = await testStore(t);
+  await store.publishVietlott([MEGA]);
+  await store.withdrawVietlott(MEGA.game, MEGA.drawNo);
+  const load = async (options) =>
+    verdicts(await store.publishVietlott([MEGA], { fromFile: true, ...options }));
+  assert.deepEqual(await load(), ['needs-correction']);
+  assert.deepEqual(await load({ correction: true }), ['added']);
+  assert.deepEqual(await load(), ['unchanged']);
 });
 
 describe('a Vietlott draw is refused for', () => {
