@@ -10,7 +10,9 @@ const LABELLED_LINE = new RegExp(`^${TIER_LABEL}[\\s.:)=\\-–—]*((?:\\d.*)?)$
 const CODES_LINE = new RegExp(`^(?:${SERIES_CODES_LABEL}[\\s:]*)?((?:\\d\\d?[a-z]{2}\\b[\\s,;-]*)+)$`);
 const NUMBERS_LINE = /^\d[\d\s,;|\-–—]*$/;
 const DATE = /\b(\d\d?[-/.]\d\d?[-/.]20\d\d|20\d\d-\d\d-\d\d)\b/;
-const DAY_AND_MONTH = /\b\d\d?\/\d\d?\b/;
+// 04/03, 4-3-26 or "4 tháng 3 năm 2026".
+const DAY_FIRST =
+  /(?<![\d:])(\d\d?)(?:[-/]| thang |\.(?=\d\d?\.\d))(\d\d?)(?:(?:[-/.]| nam )(\d{4}|\d\d))?\b/;
 // A text message puts several tiers on one line.
 const NEXT_LABEL = new RegExp(`(?<=\\d\\d[,;. ] *)(?=(?! )${TIER_LABEL} *:)`);
 const BULLET = /^[^a-z\d]+/;
@@ -34,8 +36,8 @@ function titleProblem(title, station, date) {
     ({ id, region }) => id !== station.id && !(region === 'N' && station.region === 'N'),
   );
   if (other) return `the text names ${other.name}, and this is ${station.name}`;
-  const [dayAndMonth] = DAY_AND_MONTH.exec(title) ?? [];
-  const written = DATE.exec(title)?.[0] ?? (dayAndMonth && `${dayAndMonth}/${date.slice(0, 4)}`);
+  const [, day, month, year = date.slice(0, 4)] = DAY_FIRST.exec(title) ?? [];
+  const written = DATE.exec(title)?.[0] ?? (day && `${day}/${month}/${year}`);
   const named = written && readDate(written).date;
   return named && named !== date
     ? `the text is dated ${formatDate(named)}, and this draw is ${formatDate(date)}`

@@ -26,7 +26,7 @@ test('the usual ways of writing a draw give the same numbers', () => {
 });
 
 test("a title is passed over and reported, and its digits are nobody's numbers", () => {
-  const titles = ['XSCT Thứ Tư', '11-03-2026', 'Soạn XSCT gửi 997'];
+  const titles = ['XSCT Thứ Tư, ngày 11 tháng 3', '11-03-2026', 'Soạn XSCT gửi 997'];
   const text = `${titles[0]}\nĐB: 357120\n${titles[1]}\n3: 59651 05173\n8: 08\n${titles[2]}`;
   assert.deepEqual(read(text), { prizes: PRIZES, specialCodes: [], ignored: titles });
 });
@@ -49,6 +49,9 @@ test('anything doubtful is refused, with the cause', () => {
     ['Kết quả xổ số Sóc Trăng\nĐB: 357120', /names Sóc Trăng, and this is Cần Thơ/],
     ['XSDN\nĐB: 357120', /names Đồng Nai/],
     ['XSCT ngày 4/3/2026\nĐB: 357120', /dated 04\/03\/2026/],
+    ['XSCT 04-03\nĐB: 357120', /dated 04\/03\/2026/],
+    ['XSCT 11.03.25\nĐB: 357120', /dated 11\/03\/2025/],
+    ['Thứ Tư, ngày 4 tháng 3 năm 2026\nĐB: 357120', /dated 04\/03\/2026/],
     ['XSCT 04/03\nĐB: 357120', /dated 04\/03\/2026/],
   ]) {
     assert.match(read(text).problem ?? '', problem, text);
