@@ -5,7 +5,9 @@ import { InvalidArgumentError, program } from 'commander';
 import envPaths from 'env-paths';
 import { systemClock as clock } from './clock.js';
 import { packageInfo } from './packageInfo.js';
+import { serverSettings } from './settings.js';
 import { openStore } from './store/index.js';
+import { inPlainWords } from './systemErrors.js';
 
 const databaseUrl = process.env.DATABASE_URL?.trim() || undefined;
 
@@ -31,7 +33,7 @@ const storeName = ({ data }) => (databaseUrl ? 'PostgreSQL at DATABASE_URL' : re
 
 const open = (options) =>
   openStore({ dataDir: options.data, databaseUrl, clock }).catch((cause) => {
-    throw new Error(`cannot open the store (${storeName(options)}): ${cause.message || cause.code}`, {
+    throw new Error(`cannot open the store (${storeName(options)}): ${inPlainWords(cause)}`, {
       cause,
     });
   });
@@ -67,12 +69,15 @@ command('serve', "serve the API, the web app and the operator's desk")
   .option('--host <host>', 'address to listen on', notEmpty, '127.0.0.1')
   .option('--sample', 'serve invented results while the store is empty')
   .action(async (options) => {
+    const settings = serverSettings(process.env);
     const { serve } = await import('./commands/serve.js');
     const store = await open(options);
-    await serve({ ...options, store, storeName: storeName(options), clock }).catch(async (error) => {
-      await store.close();
-      throw error;
-    });
+    await serve({ ...options, settings, store, storeName: storeName(options), clock }).catch(
+      async (error) => {
+        await store.close();
+        throw error;
+      },
+    );
   });
 
 command('import <file...>', 'load results from JSON, JSON Lines or CSV files')

@@ -1,4 +1,9 @@
 // The environment's settings, checked before anything starts. An empty one counts as unset.
+import { isIP } from 'node:net';
+
+const PRIVATE_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+
+const isRange = (text) => PRIVATE_RANGES.includes(text) || isIP(text.split('/')[0]);
 
 function operatorToken(value) {
   // A header carries nothing else intact, so such a token could never be matched.
@@ -14,8 +19,9 @@ function recognizePerMinute(value) {
 // Trusting every hop would let a caller choose its own address, so a plain yes means a private proxy.
 function trustProxy(value) {
   if (/^(false|no|0)$/i.test(value)) return false;
-  if (/^(true|yes|1)$/i.test(value)) return 'loopback,linklocal,uniquelocal';
-  if (/^\d+$/.test(value)) throw new Error("TRUST_PROXY must be true, or the proxies' addresses or ranges");
+  if (/^(true|yes|1)$/i.test(value)) return PRIVATE_RANGES.join();
+  if (!value.split(/\s*,\s*/).every(isRange))
+    throw new Error("TRUST_PROXY must be true, or the proxies' addresses or ranges");
   return value;
 }
 

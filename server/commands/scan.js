@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import {
   checkTicket,
   claimDeadline,
@@ -8,6 +7,9 @@ import {
   vietnamDate,
 } from '../../rules/index.js';
 import { createReader } from '../reader/index.js';
+import { MAX_PHOTO_BYTES } from '../reader/prepare/limits.js';
+import { readUpTo } from '../readUpTo.js';
+import { inPlainWords } from '../systemErrors.js';
 
 const FIELD_NAMES = { number: 'number', stationId: 'station', drawDate: 'date' };
 const PRIZE_NAMES = { DB: 'Special', EXTRA: 'Extra Special', CONSOLATION: 'Consolation' };
@@ -55,13 +57,13 @@ export async function scan(photos, { store, json, clock }) {
   try {
     for (const file of photos) {
       try {
-        const reading = await reader.read(await readFile(file));
+        const reading = await reader.read(await readUpTo(file, MAX_PHOTO_BYTES));
         const scanned = { file, ...reading, verdict: await verdictFor(reading, store, today) };
         console.log(json ? JSON.stringify(scanned) : describe(scanned, today));
       } catch (error) {
         exitCode = 1;
-        if (json) console.log(JSON.stringify({ file, error: error.message, verdict: null }));
-        console.error(`${file}: ${error.message}`);
+        if (json) console.log(JSON.stringify({ file, error: inPlainWords(error), verdict: null }));
+        console.error(`${file}: ${inPlainWords(error)}`);
       }
     }
   } finally {

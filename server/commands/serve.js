@@ -2,7 +2,7 @@ import closeWithGrace from 'close-with-grace';
 import { createServer } from '../createServer.js';
 import { createReader } from '../reader/index.js';
 import { DEFAULT_WEB_DIR, hasWebApp, WEB_APP_MISSING } from '../routes/web.js';
-import { serverSettings } from '../settings.js';
+import { inPlainWords } from '../systemErrors.js';
 
 const SHUTDOWN_LIMIT_MS = 15_000;
 const SHORTEST_SAFE_TOKEN = 16;
@@ -11,8 +11,12 @@ async function listen(server, { port, host }) {
   try {
     await server.listen({ port, host });
   } catch (error) {
-    if (error.code !== 'EADDRINUSE') throw error;
-    throw new Error(`port ${port} is in use; choose another with --port`, { cause: error });
+    if (!error.syscall) throw error;
+    const message =
+      error.code === 'EADDRINUSE'
+        ? `port ${port} is in use; choose another with --port`
+        : `cannot listen on --host ${host} --port ${port}: ${inPlainWords(error)}`;
+    throw new Error(message, { cause: error });
   }
   return `http://${host.includes(':') ? `[${host}]` : host}:${server.server.address().port}`;
 }
@@ -37,18 +41,10 @@ async function announce(address, { store, storeName, sample, operatorToken }) {
 }
 
 /** Serves until a signal arrives, then finishes the requests in hand, closes the store and exits. */
-export async function serve({ store, storeName, clock, port, host, sample }) {
-  const settings = serverSettings(process.env);
-  const reader = await createReader();
+export async function serve({ store, storeName, clock, port, host, sample, settings }) {
+  const reader = await createReader({ clock });
   try {
-    const server = await createServer({
-      store,
-      reader,
-      clock,
-      sample,
-      ...settings,
-      logger: console,
-    });
+    const server = await createServer({ store, reader, clock, sample, ...settings, logger: console });
     const address = await listen(server, { port, host });
     closeWithGrace({ delay: SHUTDOWN_LIMIT_MS }, async ({ err }) => {
       if (err) console.error(err);

@@ -1,11 +1,11 @@
-import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
-import { getSystemErrorMap } from 'node:util';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { readUpTo } from '../readUpTo.js';
+import { inPlainWords } from '../systemErrors.js';
 import { readCsv } from './csv.js';
 import { readJson } from './json.js';
 
-const LARGEST_FILE_MB = 200;
+const LARGEST_FILE_BYTES = 200e6;
 
 const READERS = { '.csv': readCsv, '.tsv': readCsv, '.json': readJson, '.jsonl': readJson };
 
@@ -20,11 +20,12 @@ const readerFor = (file, text) =>
 export async function readRows(file) {
   let text;
   try {
-    if ((await stat(file)).size > LARGEST_FILE_MB * 1e6)
-      return { problem: `larger than ${LARGEST_FILE_MB} MB; split it` };
-    text = legacyHookDecode(await readFile(file), 'utf-8');
+    const bytes = await readUpTo(file, LARGEST_FILE_BYTES);
+    if (bytes.length > LARGEST_FILE_BYTES)
+      return { problem: `larger than ${LARGEST_FILE_BYTES / 1e6} MB; split it` };
+    text = legacyHookDecode(bytes, 'utf-8');
   } catch (error) {
-    return { problem: getSystemErrorMap().get(error.errno)?.[1] ?? error.message };
+    return { problem: inPlainWords(error) };
   }
   if (!text.trim()) return { problem: 'the file is empty' };
   try {

@@ -1,5 +1,5 @@
 // Everything that differs between SQLite and PostgreSQL.
-import { mkdir } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Kysely, PostgresDialect, SqliteDialect, SqliteDriver } from 'kysely';
@@ -55,6 +55,8 @@ function sqliteDialect(database) {
 async function openSqlite(dataDir) {
   const { default: Database } = await import('libsql');
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  // libsql would report only an error's number.
+  await access(dataDir, constants.W_OK);
   const database = new Database(join(dataDir, SQLITE_FILE));
   const db = new Kysely({ dialect: sqliteDialect(database) });
   return closeOnFailure(db, async () => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { stat } from 'node:fs/promises';
+import { stat, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { runCommand } from './support/command.js';
@@ -19,6 +19,17 @@ test('import names each refused line and unreadable file, keeps the rest, and ex
   assert.match(stderr, /absent.csv: no such file/);
   assert.match(stderr, /results.jsonl: line 2: Đồng Nai does not draw on Tuesday/);
   assert.match(stdout, /1 added, 0 unchanged, 1 refused/);
+});
+
+test('a folder, and a file past the limit, are refused in plain words', async (t) => {
+  const place = await DATABASES.SQLite(t);
+  const huge = await temporaryFile(t, 'huge', '');
+  await truncate(huge, 3e9);
+  for (const [command, limit] of Object.entries({ import: '200 MB', scan: '15 MB' })) {
+    const { code, stderr } = await runCommand([command, place.dataDir, huge], place);
+    assert.equal(code, 1);
+    assert.match(stderr, new RegExp(`: a folder, not a file\n.*huge: .*larger than ${limit}`));
+  }
 });
 
 test('import shows progress on a long file, and a second run changes nothing', async (t) => {
@@ -75,6 +86,7 @@ test('bad arguments and settings get one clear line, and no password', async (t)
     [['serve'], { env: { RECOGNIZE_PER_MINUTE: 'lots' } }, /RECOGNIZE_PER_MINUTE must be/],
     [['serve'], { env: { OPERATOR_TOKEN: 'mật khẩu' } }, /OPERATOR_TOKEN must be/],
     [['serve'], { env: { TRUST_PROXY: '2' } }, /TRUST_PROXY must be/],
+    [['serve'], { env: { TRUST_PROXY: '10.0.0.0/8, nginx' } }, /TRUST_PROXY must be/],
     [['export'], { databaseUrl: 'mysql://user:hunter2@localhost/db' }, /must start with postgres/],
     [['export'], { databaseUrl: absentDatabase }, /cannot open the store \(PostgreSQL/],
     [['export'], { dataDir: await temporaryFile(t, 'a-file', '') }, /cannot open the store/],
