@@ -7,6 +7,7 @@ import createError from 'http-errors';
 import { systemClock } from './clock.js';
 import deskPage from './desk/page.js';
 import { drainOnClose } from './drain.js';
+import { errorHandler, schemaErrorFormatter } from './errors.js';
 import { packageInfo } from './packageInfo.js';
 import feedRoutes from './routes/feed.js';
 import { inboxRoutes } from './routes/inbox.js';
@@ -19,15 +20,6 @@ const REQUEST_TIMEOUT_MS = 60_000;
 const OPENAPI = {
   info: { title: 'Lottery Results Scanner', version: packageInfo.version },
   components: { securitySchemes: { operator: { type: 'http', scheme: 'bearer' } } },
-};
-
-// An error with a status was meant for the client. Any other could describe the database, so it is only logged.
-const errorHandler = (logger) => (error, request, reply) => {
-  const isUnexpected = !error.statusCode;
-  // The route is logged and the address is not, since that can hold a ticket's number.
-  if (isUnexpected || (error.statusCode >= 500 && error.cause))
-    logger?.error(`${request.method} ${request.routeOptions.url} failed:`, error);
-  reply.header('cache-control', 'no-store').send(isUnexpected ? createError(500) : error);
 };
 
 /** The server, not yet listening. It logs only failures, and only if given a `logger` such as `console`. */
@@ -49,6 +41,7 @@ export async function createServer({
     routerOptions: { ignoreTrailingSlash: true },
     // A number sent as 56 rather than "56" may have lost its zeros, so types are never converted.
     ajv: { customOptions: { coerceTypes: false } },
+    schemaErrorFormatter,
   });
   drainOnClose(server);
   server.setErrorHandler(errorHandler(logger));
@@ -57,7 +50,7 @@ export async function createServer({
   });
 
   await server.register(cors, { exposedHeaders: 'Date, ETag, Retry-After', maxAge: 7200 });
-  await server.register(rateLimit, { global: false, cache: 50_000 });
+  await server.register(rateLimit, { global: false, timeWindow: '1 minute', cache: 50_000 });
   await server.register(swagger, { openapi: OPENAPI });
 
   await server.register(feedRoutes, { store, clock, sample });

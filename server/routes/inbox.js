@@ -6,11 +6,8 @@ import * as schemas from './schemas.js';
 const { described, listOf, nothing, object, refusals } = schemas;
 
 // A mobile carrier puts thousands of phones behind one address, so the rates are generous.
-const FEEDBACK_LIMITS = { bodyLimit: 16 * 1024, config: { rateLimit: { max: 60, timeWindow: '1 minute' } } };
-const DIAGNOSTICS_LIMITS = {
-  bodyLimit: 32 * 1024,
-  config: { rateLimit: { max: 120, timeWindow: '1 minute' } },
-};
+const FEEDBACK_LIMITS = { config: { rateLimit: { max: 60 } } };
+const DIAGNOSTICS_LIMITS = { bodyLimit: 32 * 1024, config: { rateLimit: { max: 120 } } };
 
 const uuid = { type: 'string', format: 'uuid' };
 const shortText = (maxLength) => ({ type: 'string', maxLength });

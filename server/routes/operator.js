@@ -13,7 +13,7 @@ const WRONG_TOKENS_PER_MINUTE = 60;
 const digest = (token) => hash('sha256', token, 'buffer');
 
 export default async function operatorRoutes(server, { store, clock, operatorToken }) {
-  const wrongTokens = server.createRateLimit({ max: WRONG_TOKENS_PER_MINUTE, timeWindow: '1 minute' });
+  const wrongTokens = server.createRateLimit({ max: WRONG_TOKENS_PER_MINUTE });
 
   async function requireToken(request, reply) {
     reply.header('cache-control', 'no-store');
@@ -32,7 +32,7 @@ export default async function operatorRoutes(server, { store, clock, operatorTok
   }
 
   server.addHook('onRequest', requireToken);
-  server.addHook('onRequest', server.rateLimit({ max: REQUESTS_PER_MINUTE, timeWindow: '1 minute' }));
+  server.addHook('onRequest', server.rateLimit({ max: REQUESTS_PER_MINUTE }));
   server.addHook('onRoute', (route) => {
     const response = { ...route.schema.response, ...refusals };
     route.schema = { ...route.schema, security: [{ operator: [] }], response };

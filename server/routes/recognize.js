@@ -1,36 +1,37 @@
 import multipart from '@fastify/multipart';
 import createError from 'http-errors';
-import { REGIONS } from '../../rules/index.js';
-import { MAX_PHOTO_BYTES, tooManyBytes } from '../reader/prepare/limits.js';
+import { CONFIDENT_READING, REGIONS, TICKET_FIELDS } from '../../rules/index.js';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, tooManyBytes } from '../reader/prepare/limits.js';
+import { date, described, listOf, nullable, object, refusals, text } from './schemas.js';
 
 const RETRY_AFTER_SECONDS = 2;
+// The photo, with room for the form's boundaries and its few small fields.
+const LARGEST_UPLOAD_BYTES = MAX_PHOTO_BYTES + 64 * 1024;
 
-const READING = {
-  type: 'object',
-  required: ['number', 'stationId', 'drawDate', 'region', 'confidence', 'doubtful'],
-  properties: {
-    number: { type: ['string', 'null'], pattern: '^\\d{5,6}$' },
-    stationId: { type: ['string', 'null'] },
-    drawDate: { type: ['string', 'null'], format: 'date' },
-    region: { type: ['string', 'null'], enum: [...REGIONS, null] },
-    confidence: { type: 'number', minimum: 0, maximum: 1 },
-    doubtful: { type: 'array', items: { type: 'string', enum: ['number', 'stationId', 'drawDate'] } },
-  },
-};
+const READING = object({
+  number: nullable({ ...text, pattern: '^\\d{5,6}$' }),
+  stationId: nullable(text),
+  drawDate: nullable(date),
+  region: nullable({ ...text, enum: [...REGIONS, null] }),
+  confidence: { type: 'number', minimum: 0, maximum: 1 },
+  doubtful: listOf({ ...text, enum: TICKET_FIELDS }),
+});
 
 const schema = {
   summary: 'Read a photo of a ticket',
   description:
-    'A JPEG, PNG or WebP of up to 15 MB and 64 megapixels. Unread fields are null. ' +
-    'Below a confidence of 0.8, a person must check the fields named in `doubtful`.',
+    `A JPEG, PNG or WebP of up to ${MAX_PHOTO_BYTES / 2 ** 20} MB and ${MAX_PHOTO_PIXELS / 1e6} megapixels. ` +
+    `Below a confidence of ${CONFIDENT_READING}, a person must check the fields named in \`doubtful\`.`,
   consumes: ['multipart/form-data'],
-  body: { type: 'object', required: ['image'], properties: { image: { type: 'string', format: 'binary' } } },
-  response: { 200: READING },
+  body: object({ image: { ...text, format: 'binary' } }),
+  response: { 200: described('Unread fields are null', READING), ...refusals },
 };
 
 async function uploadedPhoto(request) {
   if (!request.isMultipart())
     throw createError(415, 'Send the photo as multipart/form-data, in the field "image"');
+  // The parser would say so only after the whole upload.
+  if (request.headers['content-length'] > LARGEST_UPLOAD_BYTES) throw tooManyBytes();
   try {
     const part = await request.file();
     if (part?.fieldname === 'image') return await part.toBuffer();
@@ -41,18 +42,18 @@ async function uploadedPhoto(request) {
   throw createError(400, 'No file in the field "image"');
 }
 
-export default async function recognize(app, { reader, perMinute }) {
-  await app.register(multipart, {
+export default async function recognizeRoutes(server, { reader, perMinute }) {
+  await server.register(multipart, {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 8, fieldSize: 1024 },
   });
 
-  app.post(
+  server.post(
     '/recognize',
     {
       schema,
       // The body is a stream, which uploadedPhoto checks; its schema is for the API's description.
       validatorCompiler: () => () => true,
-      config: { rateLimit: perMinute > 0 && { max: perMinute, timeWindow: '1 minute' } },
+      config: { rateLimit: perMinute > 0 && { max: perMinute } },
     },
     async (request, reply) => {
       // request.signal would not do: it also fires when the upload has been read to its end.

@@ -7,6 +7,7 @@ export const object = (properties, optional = []) => ({
   required: Object.keys(properties).filter((name) => !optional.includes(name)),
 });
 export const listOf = (items, limits) => ({ type: 'array', items, ...limits });
+export const nullable = (schema) => ({ ...schema, nullable: true });
 export const described = (description, schema) => ({ description, ...schema });
 export const nothing = (description) => ({ description, type: 'null' });
 
@@ -28,7 +29,7 @@ export const drawResult = object(
     status: { type: 'string', enum: ['pending', 'live', 'complete'] },
     prizes,
     specialCodes: listOf(text),
-    updatedAt: { ...instant, nullable: true },
+    updatedAt: nullable(instant),
     sample,
   },
   ['specialCodes', 'sample'],
@@ -37,9 +38,9 @@ export const drawResult = object(
 export const vietlottFields = {
   date,
   numbers: listOf(integer),
-  bonus: { ...integer, nullable: true },
+  bonus: nullable(integer),
   jackpot1: integer,
-  jackpot2: { ...integer, nullable: true },
+  jackpot2: nullable(integer),
   tiers: listOf(object({ name: text, winners: integer, amount: integer })),
 };
 

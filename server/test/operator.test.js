@@ -140,3 +140,16 @@ test('the OpenAPI description lists the routes, and which need the token', async
     'put /vietlott/{game}/{drawNo} (operator)',
   ]);
 });
+
+test('a request that does not fit says what would', async (t) => {
+  const { get, operator } = await testServer(t);
+  for (const [response, message] of [
+    [get(`/results?region=south&date=${WEDNESDAY}`), /region must be one of S, C, N$/],
+    [get('/results?region=S&date=11/03/2026'), /date must be a date like 2026-12-31$/],
+    [get('/vietlott?game=mega'), /game must be one of MEGA645, POWER655$/],
+    [operator('PUT', `/results/cantho/${WEDNESDAY}`, CAN_THO), /stationId must be one of .*can-tho/],
+  ]) {
+    assert.equal((await response).statusCode, 400);
+    assert.match((await response).json().message, message);
+  }
+});
