@@ -33,7 +33,7 @@ export function Choices({ look = 'segments', label, options, value, onChange }) 
 const useStyles = themedStyles((colours) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap' },
   segments: { padding: SPACE.xs, borderRadius: RADIUS.input, backgroundColor: colours.well },
-  segmentsOption: { ...CENTRED, flexGrow: 1, paddingHorizontal: 3, borderRadius: RADIUS.tile },
+  segmentsOption: { ...CENTRED, flexGrow: 1, paddingHorizontal: 6, borderRadius: RADIUS.tile },
   segmentsChosen: { backgroundColor: colours.card, boxShadow: `0 0 0 1.5px ${colours.accent}` },
   chips: { gap: SPACE.s },
   chipsOption: {

@@ -98,7 +98,8 @@ export function FeedbackSheet({ subject, text, onChangeText, onClose }) {
       aria-label={t('feedback.title')}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>
+      {/* Takes a browser's first focus, which would scroll the sheet while it is still below the screen. */}
+      <GestureHandlerRootView tabIndex={-1} style={styles.root}>
         <BottomSheet
           enablePanDownToClose
           accessible={false}
@@ -126,6 +127,7 @@ export function FeedbackSheet({ subject, text, onChangeText, onClose }) {
               <SheetInput
                 {...useInputText('body', [useInputBox({ error }), styles.input])}
                 multiline
+                rows={4}
                 aria-label={t('feedback.label')}
                 placeholder={t('feedback.hint')}
                 value={text}
@@ -144,6 +146,7 @@ export function FeedbackSheet({ subject, text, onChangeText, onClose }) {
 }
 
 const useStyles = themedStyles((colours) => ({
+  root: { flex: 1, outlineWidth: 0 },
   sheet: {
     borderTopLeftRadius: RADIUS.header,
     borderTopRightRadius: RADIUS.header,
@@ -151,7 +154,7 @@ const useStyles = themedStyles((colours) => ({
   },
   content: { ...COLUMN, gap: SPACE.m, padding: SPACE.l },
   titles: { flex: 1 },
-  input: { height: 110, paddingVertical: SPACE.m, textAlignVertical: 'top' },
+  input: { minHeight: 110, paddingVertical: SPACE.m, textAlignVertical: 'top' },
   message: {
     alignItems: 'flex-start',
     gap: SPACE.xs,

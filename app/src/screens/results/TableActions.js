@@ -1,19 +1,20 @@
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useTexts } from '../../contexts/ServicesContext';
+import { ROW, SPACE } from '../../styles/theme';
+
+const ACTIONS = {
+  ...ROW,
+  flexWrap: 'wrap',
+  justifyContent: 'space-evenly',
+  marginTop: -SPACE.xs,
+  marginBottom: -SPACE.s,
+};
 
 export function TableActions({ onShare, onSend }) {
   const { t } = useTexts();
   return (
-    <View
-      style={{
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'space-evenly',
-        marginBottom: -8,
-        marginTop: -4,
-      }}
-    >
+    <View style={ACTIONS}>
       {onShare && (
         <Button kind="quiet" icon="share-social-outline" label={t('results.share')} onPress={onShare} />
       )}
