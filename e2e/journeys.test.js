@@ -2,7 +2,18 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { draw, WEDNESDAY } from '../server/test/support/draws.js';
-import { button, checkTyped, numberField, openTab, saveTyped, see, seeNo, tap } from './support/actions.js';
+import { renderTicket } from '../server/test/support/renderTicket.js';
+import {
+  button,
+  checkTyped,
+  numberField,
+  openTab,
+  pickPhoto,
+  saveTyped,
+  see,
+  seeNo,
+  tap,
+} from './support/actions.js';
 import { worldsForTests } from './support/suite.js';
 
 const startWorld = worldsForTests();
@@ -86,4 +97,30 @@ test('Home rolls over at midnight, links to yesterday, and shares a table; only 
   const ad = await page.getByTestId('ad-slot').boundingBox();
   const bar = await page.getByRole('tablist').boundingBox();
   assert.deepEqual([ad.height, bar.y - ad.y - ad.height], [50, 12]);
+});
+
+test('before the draw, Results leads to yesterday’s tables, and their sheet rests on the bottom edge', async (t) => {
+  const world = await startWorld(t, { date: '2026-03-12', time: '09:00' });
+  await world.publish(CAN_THO);
+  const { page } = await world.openApp('/draws', { reducedMotion: 'reduce' });
+  await tap(page, 'See yesterday’s results');
+  await see(page, '987001');
+  await button(page, 'Send to us').first().click();
+  await page.waitForFunction(
+    (send) => Math.abs(window.innerHeight - send.getBoundingClientRect().bottom - 16) < 2,
+    await button(page, 'Send').elementHandle(),
+  );
+});
+
+test('a half-read photo says which fields are missing, and enlarges past the screen', async (t) => {
+  const reading = { number: '123456', stationId: null, drawDate: null, region: 'S', confidence: 0.3 };
+  const reader = { read: async () => ({ ...reading, doubtful: ['number'] }) };
+  const { page } = await (await startWorld(t, { reader })).openApp('/check');
+  await pickPhoto(page, await renderTicket(TICKET));
+  await see(page, 'Check this against your ticket');
+  assert.equal(await page.getByText('Not read from the photo').count(), 2);
+  await tap(page, 'Enlarge the photo');
+  await see(page, 'Slide sideways');
+  const photo = await page.getByRole('dialog').getByRole('img').first().boundingBox();
+  assert.ok(photo.width > page.viewportSize().width);
 });

@@ -61,12 +61,12 @@ export default {
   home: {
     title: 'Today’s results',
     check: 'Check a ticket',
-    yesterday: 'See yesterday’s results',
     switchLanguage: 'VI, Tiếng Việt',
   },
   results: {
     title: 'Results',
     date: 'Results date',
+    yesterday: 'See yesterday’s results',
     previousDay: 'Previous day',
     nextDay: 'Next day',
     digits: 'Digits shown',
@@ -98,6 +98,7 @@ export default {
     library: 'Photo library',
     photo: 'Photo of the ticket',
     enlarge: 'Enlarge the photo',
+    slide: 'Slide sideways to see the rest.',
     sending: 'Sending the photo…',
     reading: 'Reading the ticket…',
     confirm: 'Compare the details below with your ticket, then tap Check.',
@@ -138,6 +139,7 @@ export default {
     recentDates: 'Recent draw dates',
     region: 'Region',
     doubtful: 'Check this against your ticket',
+    unread: 'Not read from the photo: enter it from your ticket',
   },
   problems: {
     digitsRequired: '{{digits}} digits required',

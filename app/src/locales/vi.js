@@ -72,12 +72,12 @@ export default {
   home: {
     title: 'Kết quả hôm nay',
     check: 'Dò vé số',
-    yesterday: 'Xem kết quả hôm qua',
     switchLanguage: 'EN, English',
   },
   results: {
     title: 'Kết quả',
     date: 'Ngày xem kết quả',
+    yesterday: 'Xem kết quả hôm qua',
     previousDay: 'Ngày trước',
     nextDay: 'Ngày sau',
     digits: 'Số chữ số hiển thị',
@@ -109,6 +109,7 @@ export default {
     library: 'Thư viện ảnh',
     photo: 'Ảnh tờ vé',
     enlarge: 'Phóng to ảnh',
+    slide: 'Vuốt sang hai bên để xem hết ảnh.',
     sending: 'Đang gửi ảnh…',
     reading: 'Đang đọc vé…',
     confirm: 'Hãy so thông tin bên dưới với tờ vé, rồi bấm Dò vé.',
@@ -149,6 +150,7 @@ export default {
     recentDates: 'Các kỳ quay gần đây',
     region: 'Miền',
     doubtful: 'Hãy so lại với tờ vé',
+    unread: 'Không đọc được từ ảnh: hãy nhập theo tờ vé',
   },
   problems: {
     digitsRequired: 'Cần đúng {{digits}} chữ số',

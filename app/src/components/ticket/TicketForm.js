@@ -152,7 +152,7 @@ export function TicketForm({ draft, doubtful = [], showProblems, onChange, onSub
     onChange,
     marks: {
       error: problems[field] && (showProblems || isFinished) ? describe(problems[field]) : null,
-      warning: doubtful.includes(field) ? t('form.doubtful') : null,
+      warning: doubtful.includes(field) ? t(draft[field] ? 'form.doubtful' : 'form.unread') : null,
     },
   });
 

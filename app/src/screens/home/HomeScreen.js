@@ -1,13 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { addDays, drawPhase, REGIONS } from '../../../../rules';
+import { REGIONS } from '../../../../rules';
 import { Button } from '../../components/Button';
 import { FeedStatus } from '../../components/FeedStatus';
 import { CONTENT, Screen, usePullToRefresh } from '../../components/Screen';
-import { links } from '../../config/links';
-import { useNow, useTexts, useToday } from '../../contexts/ServicesContext';
-import { useOpenLink } from '../../contexts/useOpenLink';
+import { YesterdayButton } from '../../components/YesterdayButton';
+import { useTexts, useToday } from '../../contexts/ServicesContext';
 import { useReply } from '../../contexts/useReply';
 import { useColours } from '../../styles/theme';
 import { HomeHeader } from './HomeHeader';
@@ -19,9 +18,7 @@ export function HomeScreen() {
   const { t } = useTexts();
   const { brand, ground } = useColours();
   const { top } = useSafeAreaInsets();
-  const openLink = useOpenLink();
   const today = useToday();
-  const isBeforeFirstDraw = drawPhase('S', today, useNow()) === 'before';
   const states = [useReply('S', today), useReply('C', today), useReply('N', today)];
   const pull = usePullToRefresh(() => Promise.all(states.map(({ refresh }) => refresh())));
 
@@ -32,14 +29,7 @@ export function HomeScreen() {
         <View style={CONTENT}>
           <HomeHeader />
           <FeedStatus states={states} />
-          {isBeforeFirstDraw && (
-            <Button
-              kind="secondary"
-              icon="calendar-outline"
-              label={t('home.yesterday')}
-              onPress={() => openLink(links.region('S', addDays(today, -1)))}
-            />
-          )}
+          <YesterdayButton region="S" />
           {REGIONS.map((region, place) => (
             <RegionSection key={region} region={region} date={today} state={states[place]} />
           ))}

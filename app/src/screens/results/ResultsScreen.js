@@ -10,6 +10,7 @@ import { FeedStatus } from '../../components/FeedStatus';
 import { Header } from '../../components/Header';
 import { CONTENT, Screen, usePullToRefresh } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { YesterdayButton } from '../../components/YesterdayButton';
 import { usePref, useServices, useTexts, useToday } from '../../contexts/ServicesContext';
 import { useWrite } from '../../contexts/ToastContext';
 import { useReply } from '../../contexts/useReply';
@@ -61,7 +62,8 @@ function NothingToShow({ station, region, date, state }) {
 
 export function ResultsScreen({ route, navigation }) {
   const { t } = useTexts();
-  const selection = selectionOf(route.params ?? {}, useToday());
+  const today = useToday();
+  const selection = selectionOf(route.params ?? {}, today);
   const { station, region, date } = selection;
   const state = useReply(region, date);
   const records = (state.reply?.records ?? []).filter(
@@ -104,6 +106,7 @@ export function ResultsScreen({ route, navigation }) {
       />
       {region !== 'V' && <DigitFilter />}
       <FeedStatus states={[state]} />
+      {region !== 'V' && date === today && !station && <YesterdayButton region={region} />}
       {records.length === 0 && <NothingToShow {...selection} state={state} />}
     </View>
   );
