@@ -6,6 +6,7 @@ import en from '../app/src/locales/en.js';
 import vi from '../app/src/locales/vi.js';
 import { draw, vietlottDraw, WEDNESDAY } from '../server/test/support/draws.js';
 import { button, choose, openTab, see, tap } from './support/actions.js';
+import { missingCharacters } from './support/fonts.js';
 import { worldsForTests } from './support/suite.js';
 
 const startWorld = worldsForTests();
@@ -39,7 +40,7 @@ async function seriousFindings() {
 }
 
 for (const [name, { words, textSize = '100%', ...options }] of Object.entries(SETUPS)) {
-  test(`no serious axe finding and no clipped text: ${name}`, async (t) => {
+  test(`no serious axe finding, clipped text or missing character: ${name}`, async (t) => {
     const world = await startWorld(t, { time: '17:20' });
     await world.publish(draw('can-tho', WEDNESDAY, { G8: ['56'], DB: ['123456'] }));
     await world.publish(draw('dong-nai'));
@@ -56,7 +57,11 @@ for (const [name, { words, textSize = '100%', ...options }] of Object.entries(SE
       await page.evaluate(() => document.fonts.ready);
       // Lets a pressed control and a sheet come to rest.
       await page.waitForTimeout(300);
-      const found = [...(await page.evaluate(clippedTexts)), ...(await page.evaluate(seriousFindings))];
+      const found = [
+        ...(await page.evaluate(clippedTexts)),
+        ...(await page.evaluate(seriousFindings)),
+        ...(await missingCharacters(page)),
+      ];
       findings.push(...found.map((finding) => `${screen}: ${finding}`));
       if (process.env.SCREENSHOTS)
         await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}-${screen}.png` });
