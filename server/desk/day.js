@@ -2,7 +2,7 @@
 import {
   addDays,
   CLAIM_DAYS,
-  drawPhase,
+  drawStage,
   drawWindow,
   formatDate,
   getStation,
@@ -16,21 +16,27 @@ import {
   weekdayOf,
 } from '../../rules/index.js';
 import { scheduledResults } from '../feed/schedule.js';
-import { VIETLOTT_TIERS } from '../gate/vietlott.js';
+import { withWeekday } from '../gate/draw.js';
+import { resultKey } from '../gate/results.js';
+import { BALLS_DRAWN, VIETLOTT_TIERS } from '../gate/vietlott.js';
 
 const VIETLOTT_DUE_MS = 60 * MINUTE_MS;
 const MOST_URGENT_FIRST = ['overdue', 'drawing', 'upcoming', 'complete'];
-const STATE_IN_PHASE = { before: 'upcoming', during: 'drawing', after: 'overdue' };
+
+function stationState(result, now) {
+  const stage = drawStage(result, now);
+  return stage === 'late' || stage === 'missing' ? 'overdue' : stage;
+}
 
 function stationDraw(result, now) {
-  const { stationId, date, status } = result;
+  const { stationId, date } = result;
   const { name, region } = getStation(stationId);
   return {
     kind: 'station',
-    key: `${stationId}/${date}`,
+    key: resultKey(result),
     name,
-    day: formatDate(date, 'dddd DD/MM/YYYY'),
-    state: status === 'complete' ? 'complete' : STATE_IN_PHASE[drawPhase(region, date, now)],
+    day: withWeekday(date),
+    state: stationState(result, now),
     startsAt: vietnamTime(drawWindow(region, date).start),
     region,
     tiers: tiersInDrawOrder(region),
@@ -51,11 +57,12 @@ async function vietlottDraw(store, game, date, now) {
     kind: 'vietlott',
     key: `${game}/${date}`,
     ...VIETLOTT_GAMES[game],
-    day: formatDate(date, 'dddd DD/MM/YYYY'),
+    day: withWeekday(date),
     state: isPublished ? 'complete' : vietlottState(date, now),
     startsAt: VIETLOTT_DRAW_TIME,
     game,
     date,
+    ballsDrawn: BALLS_DRAWN,
     tiers: VIETLOTT_TIERS[game],
     result: isPublished ? latest : null,
     lastPublished: latest && !isPublished ? `No. ${latest.drawNo} on ${formatDate(latest.date)}` : null,
@@ -68,7 +75,7 @@ async function overdueDays(store, today, now) {
   return Array.from({ length: CLAIM_DAYS + 1 }, (_, daysAgo) => addDays(today, -daysAgo))
     .map((date) => ({
       date,
-      count: scheduledResults(stored, date).filter((result) => stationDraw(result, now).state === 'overdue')
+      count: scheduledResults(stored, date).filter((result) => stationState(result, now) === 'overdue')
         .length,
     }))
     .filter(({ count }) => count > 0);

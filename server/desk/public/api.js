@@ -8,7 +8,8 @@ export const session = {
   end: () => sessionStorage.removeItem(TOKEN_KEY),
 };
 
-export async function call(method, path, body) {
+/** The server's answer. A refusal throws its message, unless `wordings` has another for its code. */
+export async function call(method, path, body, wordings = {}) {
   const response = await fetch(path, {
     method,
     headers: {
@@ -24,7 +25,5 @@ export async function call(method, path, body) {
   if (response.ok) return response.status === 204 ? null : response.json();
   if (response.status === 401 || response.status === 403) session.end();
   const { message, code } = await response.json().catch(() => ({}));
-  if (code === 'needs-correction')
-    throw new Error('Someone has just published this draw with other numbers. Compare them, and try again.');
-  throw new Error(message ?? `The server answered ${response.status}. Try again.`);
+  throw new Error(wordings[code] ?? message ?? `The server answered ${response.status}. Try again.`);
 }

@@ -67,7 +67,7 @@ export function createCard(firstDraw, createEditor, refresh) {
     if (!published) return null;
     const { result, isComplete, message } = published;
     settle(result, isComplete ? 'complete' : draw.state);
-    if (isComplete) discard();
+    if (isComplete) finish();
     return message;
   }
 
@@ -78,7 +78,7 @@ export function createCard(firstDraw, createEditor, refresh) {
     if (!(await confirmWith({ title: 'Withdraw this result?', draw, content, agree: 'Withdraw' })))
       return null;
     settle(await call('DELETE', editor.path()), 'overdue');
-    discard();
+    finish();
     return 'Withdrawn.';
   }
 
@@ -86,6 +86,12 @@ export function createCard(firstDraw, createEditor, refresh) {
     isCorrecting = false;
     editor.reset();
     render();
+  }
+
+  // The card changes height, which on a phone would leave the next station's form in view.
+  function finish() {
+    discard();
+    node.scrollIntoView({ block: 'nearest' });
   }
 
   function correct() {

@@ -27,12 +27,16 @@ export function confirmWith({ title, draw, content, agree }) {
   });
 }
 
-/** Publishes a whole draw once the operator has read `content` back; null if they go back instead. */
-export async function publishAfterReadBack({ draw, content, path, typed }) {
+/**
+ * Publishes a whole draw once the operator has read `content` back; null if they go back instead.
+ * `ifTaken` is what to say when `path` turns out to hold other numbers.
+ */
+export async function publishAfterReadBack({ draw, content, path, typed, ifTaken }) {
   const correction = draw.state === 'complete';
   const [title, agree, message] = correction
     ? ['Read back the correction', 'Publish correction', 'Corrected.']
     : ['Read back every number', 'Publish as complete', 'Published as complete.'];
   if (!(await confirmWith({ title, draw, content, agree }))) return null;
-  return { result: await call('PUT', path, { ...typed, correction }), isComplete: true, message };
+  const result = await call('PUT', path, { ...typed, correction }, { 'needs-correction': ifTaken });
+  return { result, isComplete: true, message };
 }

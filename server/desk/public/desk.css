@@ -158,14 +158,26 @@ td {
   font-variant-numeric: tabular-nums;
 }
 td .digits {
-  width: 4.7em;
+  width: 4.4em;
   margin: 2px 4px 2px 0;
   padding: 8px 0;
   text-align: center;
 }
-td .ball {
-  width: 2.45em;
-  margin-right: 2px;
+td .digits[aria-label='Special'] {
+  width: 5.2em;
+}
+.balls {
+  display: grid;
+  grid-template-columns: repeat(6, minmax(0, 1fr));
+  gap: 4px;
+  margin-top: 4px;
+}
+.balls .digits {
+  padding-inline: 0;
+  text-align: center;
+}
+.balls .problem {
+  grid-column: 1 / -1;
 }
 table {
   width: 100%;
@@ -317,6 +329,10 @@ dialog .hint {
   gap: 12px;
   max-width: 24rem;
   margin: 32px auto;
+}
+#trouble:has(+ #sign-in:not([hidden])) {
+  max-width: 24rem;
+  margin-inline: auto;
 }
 #feedback {
   max-width: 44rem;

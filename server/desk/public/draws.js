@@ -30,13 +30,11 @@ function showOverdue(days) {
     );
 }
 
-// Cards stay put while the operator works in them: one that moved could take another station's numbers.
+// An open day keeps its order: a card that slid into another's place could take that station's numbers.
 function place(nodes) {
   const list = byId('cards');
-  const isSameDay = nodes.length === list.children.length && nodes.every((node) => node.parentNode === list);
-  const isInUse =
-    list.matches(':focus-within, :hover') || document.querySelector('dialog') || hasUnpublishedNumbers();
-  if (!isSameDay || !isInUse) list.replaceChildren(...nodes);
+  const isOpen = nodes.length === list.children.length && nodes.every((node) => node.parentNode === list);
+  if (!isOpen) list.replaceChildren(...nodes);
 }
 
 /** Shows a date's draws, or today's. `refresh` is how a card asks for this again. */

@@ -27,6 +27,7 @@
         <label
           >Operator token <input name="token" type="password" autocomplete="current-password" required
         /></label>
+        <p class="hint">The server was started with it, as OPERATOR_TOKEN.</p>
         <button class="primary">Sign in</button>
       </form>
 

@@ -3,6 +3,9 @@ import { publishAfterReadBack } from './confirm.js';
 import { actions, button, element, hint, labelled, numberInput, table } from './dom.js';
 import { counted, tierName } from './format.js';
 
+const JUST_PUBLISHED =
+  'Someone has just published this draw with other numbers. Compare them, and try again.';
+
 const numbersIn = ({ prizes }, tier) => prizes.find((prize) => prize.tier === tier)?.numbers ?? [];
 const countOf = ({ prizes }) => prizes.flatMap(({ numbers }) => numbers).length;
 
@@ -100,7 +103,13 @@ export function createStationEditor(currentDraw, attempt) {
   async function publish(typed) {
     const draw = currentDraw();
     if (countOf(typed) === allInputs.length)
-      return publishAfterReadBack({ draw, content: readBack(draw, typed), path: path(), typed });
+      return publishAfterReadBack({
+        draw,
+        content: readBack(draw, typed),
+        path: path(),
+        typed,
+        ifTaken: JUST_PUBLISHED,
+      });
     if (draw.state === 'complete')
       throw new Error('A correction needs every number. To take the result down, withdraw it.');
     return publishSoFar(typed);

@@ -2,13 +2,10 @@ import { publishAfterReadBack } from './confirm.js';
 import { element, hint, labelled, numberInput, table } from './dom.js';
 import { grouped } from './format.js';
 
-const BALLS_DRAWN = 6;
-
 const amountInput = (ariaLabel) =>
   numberInput({
     ariaLabel,
     required: true,
-    className: 'digits amount',
     pattern: '\\s*(\\d+|\\d{1,3}([., ]\\d{3})+)\\s*',
     title: 'a whole number, such as 1250 or 1.250',
   });
@@ -17,7 +14,6 @@ const ballInput = (ariaLabel) =>
   numberInput({
     ariaLabel,
     required: true,
-    className: 'digits ball',
     pattern: '\\s*\\d\\d?\\s*',
     title: 'one or two digits',
   });
@@ -37,10 +33,18 @@ const show = ({ drawNo, numbers, bonus, jackpot1, jackpot2, tiers }) =>
     ].filter(Boolean),
   );
 
+// Nothing here is published in part, so Enter goes to the next empty field while there is one.
+function enterMovesOn(event) {
+  const empty = [...event.currentTarget.querySelectorAll('input')].find((input) => !input.value);
+  if (event.key !== 'Enter' || !empty || empty === event.target) return;
+  event.preventDefault();
+  empty.focus();
+}
+
 export function createVietlottEditor(currentDraw) {
-  const { game, date, hasBonus, tiers, lastPublished } = currentDraw();
+  const { game, date, hasBonus, ballsDrawn, tiers, lastPublished } = currentDraw();
   const drawNo = numberInput({ required: true, pattern: '\\s*0*[1-9]\\d{0,5}\\s*', title: 'a whole number' });
-  const balls = Array.from({ length: BALLS_DRAWN }, (_, index) => ballInput(`Number ${index + 1}`));
+  const balls = Array.from({ length: ballsDrawn }, (_, index) => ballInput(`Number ${index + 1}`));
   const bonus = ballInput('Bonus');
   const pools = Object.fromEntries(tiers.filter(({ pool }) => pool).map(({ pool }) => [pool, amountInput()]));
   const winners = tiers.map(({ name }) => amountInput(`${name} winners`));
@@ -81,7 +85,8 @@ export function createVietlottEditor(currentDraw) {
       throw new Error(
         `This is draw ${draw.result.drawNo}. To change its number, withdraw it and enter it again.`,
       );
-    return publishAfterReadBack({ draw, content: show(typed), path: pathOf(typed.drawNo), typed });
+    const ifTaken = `Draw ${typed.drawNo} is already published, and differs. Check the draw number.`;
+    return publishAfterReadBack({ draw, content: show(typed), path: pathOf(typed.drawNo), typed, ifTaken });
   }
 
   function reset() {
@@ -89,14 +94,18 @@ export function createVietlottEditor(currentDraw) {
   }
 
   return {
-    node: [
+    node: element(
+      'div',
+      { onkeydown: enterMovesOn },
       labelled('Draw number', drawNo),
       lastPublished && hint(`The last one published is ${lastPublished}.`),
-      table([['Numbers', balls], ...(hasBonus ? [['Bonus', bonus]] : [])]),
+      element('h3', {}, 'Numbers'),
+      element('div', { className: 'balls' }, balls),
+      hasBonus && table([['Bonus', bonus]]),
       ...tiers.filter(({ pool }) => pool).map(({ name, pool }) => labelled(`${name}, in ₫`, pools[pool])),
       element('h3', {}, 'Winners'),
       table(tiers.map(({ name }, index) => [name, winners[index]])),
-    ],
+    ),
     path: () => pathOf(currentDraw().result.drawNo),
     reset,
     take,
