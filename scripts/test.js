@@ -39,6 +39,10 @@ const STAGES = {
     // The app's texts are ES modules in a package that Metro needs to be CommonJS.
     nodeTests('e2e', '--test-concurrency=2', '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON');
   },
+  install() {
+    buildWebAppIfStale();
+    nodeTests('scripts/test');
+  },
 };
 
 const named = process.argv.slice(2);
