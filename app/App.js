@@ -27,7 +27,7 @@ function ThemedApp({ services }) {
         <ServicesProvider services={services}>
           {canShowText && (
             <View role="main" style={[COLUMN, { flex: 1 }]}>
-              <ErrorBoundary>
+              <ErrorBoundary onCrash={SplashScreen.hideAsync}>
                 <ToastProvider>
                   <AppNavigator onReady={SplashScreen.hideAsync} />
                   <DisclaimerDialog />

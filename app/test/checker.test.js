@@ -83,6 +83,26 @@ describe('a ticket saved in the morning', () => {
     expect(alarmTimes()).toEqual([]);
   });
 
+  test('has its alarm set again once the user allows notifications', async () => {
+    const { notifications } = world.device;
+    notifications.status = 'undetermined';
+    const { push } = await launchAndSave(TICKET, { remind: true });
+    // What iOS does to an alarm that came before its prompt was answered.
+    notifications.alarms.clear();
+    await push.requestPermission();
+    await pass();
+    expect(notifications.alarms.size).toBe(1);
+  });
+
+  test('is announced before the others if it wins', async () => {
+    const { tickets } = await launchAndSave({ ...TICKET, number: '222222' });
+    await tickets.save(TICKET);
+    world.jumpTo('17:00');
+    world.publish(WINNING);
+    await world.launch();
+    expect(world.shown().map(({ title }) => title)).toEqual([expect.stringMatching(/^You won/), 'No prize']);
+  });
+
   test.each([
     ['notifications are denied', () => (world.device.notifications.status = 'denied')],
     ['the toggle is off', () => world.services.prefs.set('notifyTickets', false)],

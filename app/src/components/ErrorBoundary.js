@@ -19,7 +19,8 @@ class Boundary extends Component {
   }
 }
 
-export function ErrorBoundary({ children }) {
+export function ErrorBoundary({ onCrash, children }) {
+  const { diagnostics } = useServices();
   const { t } = useTexts();
   const fallback = (retry) => (
     <View style={[CONTENT, { flex: 1, justifyContent: 'center' }]}>
@@ -31,8 +32,12 @@ export function ErrorBoundary({ children }) {
       />
     </View>
   );
+  function onError(error) {
+    diagnostics.report(error);
+    onCrash();
+  }
   return (
-    <Boundary onError={useServices().diagnostics.report} fallback={fallback}>
+    <Boundary onError={onError} fallback={fallback}>
       {children}
     </Boundary>
   );

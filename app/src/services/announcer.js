@@ -63,7 +63,12 @@ export function createAnnouncer({ storage, tickets, favourites, prefs, push, tex
     load: ledger.load,
     reload: ledger.reload,
     isTold: (draw) => ledger.holds(stationEventId(draw)),
-    announceTickets: (ids) => announce(ids, ticketEvent),
+
+    /** Wins go first, since a phone limits how many notifications an app may show. */
+    announceTickets(ids) {
+      const isWon = (id) => tickets.get(id)?.status === 'won';
+      return announce([...ids.filter(isWon), ...ids.filter((id) => !isWon(id))], ticketEvent);
+    },
 
     announceStations(replies) {
       const awaited = favourites.awaitedDraws();

@@ -52,6 +52,8 @@ export function startForeground(services) {
     onlineManager.subscribe((online) => online && catchUp()),
     focusManager.subscribe((inFront) => (inFront ? resume() : diagnostics.flush())),
     clock.store.subscribe(everyMinute),
+    // iOS drops an alarm that is set before the user has answered its prompt.
+    push.store.subscribe(({ permission }) => permission === 'granted' && checker.syncReminders()),
     () => polling.then((stop) => stop()),
     () => stopTicking(),
   ];
