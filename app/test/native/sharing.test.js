@@ -1,4 +1,4 @@
-import { NativeModules } from 'react-native';
+import { NativeModules, Share } from 'react-native';
 import { isAndroid, nativeModule } from './nativeModule';
 
 const VIEW_TAG = 42;
@@ -6,6 +6,7 @@ const VIEW_TAG = 42;
 const captureRef = jest.fn(async () => (isAndroid ? 'file:///tmp/table.png' : '/tmp/table.png'));
 Object.assign(NativeModules.RNViewShot, { captureRef });
 const { shareAsync } = nativeModule('ExpoSharing', { shareAsync: jest.fn() });
+const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
 
 const { sharePicture } = require('../../src/services/device/sharing');
 
@@ -13,7 +14,8 @@ test('a view is shared as a PNG file', async () => {
   await sharePicture(VIEW_TAG, { title: 'Cần Thơ' });
   const asFile = expect.objectContaining({ format: 'png', result: 'tmpfile' });
   expect(captureRef).toHaveBeenCalledWith(VIEW_TAG, asFile);
-  expect(shareAsync.mock.calls).toEqual([
-    ['file:///tmp/table.png', { mimeType: 'image/png', dialogTitle: 'Cần Thơ' }],
+  const url = 'file:///tmp/table.png';
+  expect([...shareAsync.mock.calls, ...share.mock.calls]).toEqual([
+    isAndroid ? [url, { mimeType: 'image/png', dialogTitle: 'Cần Thơ' }] : [{ url }],
   ]);
 });

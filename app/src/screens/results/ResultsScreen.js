@@ -76,7 +76,9 @@ export function ResultsScreen({ route, navigation }) {
     navigation.setParams({ region, date: route.params?.date, station: undefined, ...change });
 
   function renderRecord({ item }) {
-    const actions = { onShare: () => setShared(item), onSend: () => setReported(subjectOf(item)) };
+    // Each tap starts anew, since a share sheet may never answer.
+    const onShare = () => setShared((last) => ({ record: item, tap: (last?.tap ?? 0) + 1 }));
+    const actions = { onShare, onSend: () => setReported(subjectOf(item)) };
     return (
       <View style={ITEM}>
         {item.game ? (
@@ -118,7 +120,7 @@ export function ResultsScreen({ route, navigation }) {
 
   return (
     <>
-      {shared && <SharePicture record={shared} onDone={() => setShared(null)} />}
+      {shared && <SharePicture key={shared.tap} record={shared.record} onDone={() => setShared(null)} />}
       <Screen header={header}>
         <FlashList
           {...usePullToRefresh(state.refresh)}
