@@ -3,9 +3,6 @@ import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { toJpeg } from './photoUpload';
 
-// Smaller uploads are misread in ways that still look like valid tickets.
-const LONG_SIDE = 1600;
-const JPEG_QUALITY = 0.85;
 const OPTIONS = { mediaTypes: ['images'], quality: 1 };
 const ANDROID_10 = 29;
 const PICKER_OPENING_MS = 2000;
@@ -55,9 +52,6 @@ export const camera = {
   prepare(picture) {
     // This module outlives the screens on Android, which would scan the same picture each time they return.
     interruptedPicture = Promise.resolve(null);
-    return toJpeg(picture.uri, JPEG_QUALITY, ({ width, height }) => {
-      const scale = Math.min(1, LONG_SIDE / Math.max(width, height));
-      return { width: Math.round(width * scale), height: Math.round(height * scale) };
-    });
+    return toJpeg(picture);
   },
 };

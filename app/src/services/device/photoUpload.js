@@ -1,11 +1,12 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { JPEG_QUALITY, uploadSize } from './uploadFormat';
 
-/** `sizeFor` gets the upright picture's size: the picker's may be from before its rotation. */
-export async function toJpeg(uri, quality, sizeFor) {
+export async function toJpeg({ uri }) {
   const context = ImageManipulator.manipulate(uri);
+  // The picker's size may be from before the picture's rotation.
   const upright = await context.renderAsync();
-  const resized = await context.resize(sizeFor(upright)).renderAsync();
-  const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+  const resized = await context.resize(uploadSize(upright)).renderAsync();
+  const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   [context, upright, resized].forEach((native) => native.release());
   return { uri: saved.uri };
 }

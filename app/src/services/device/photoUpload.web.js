@@ -1,17 +1,18 @@
 // expo-image-manipulator resizes pixel by pixel in JavaScript on the web, which takes seconds for a phone photo.
-export async function toJpeg(uri, quality, sizeFor) {
-  const upright = await createImageBitmap(await (await fetch(uri)).blob());
-  const { width, height } = sizeFor(upright);
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d');
-  // JPEG has no transparency, and black would hide a ticket's ink.
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(upright, 0, 0, width, height);
-  upright.close();
+// The worker starts with the app, while the network that has its script is still there.
+const worker = new Worker(new URL('./shrinkWorker.web', window.location.href));
+const workerFailure = new Promise((resolve) => {
+  worker.onerror = () => resolve({ error: new Error('The photo worker did not start') });
+});
+
+export async function toJpeg({ uri, file }) {
   URL.revokeObjectURL(uri);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+  const { port1, port2 } = new MessageChannel();
+  const answer = new Promise((resolve) => (port1.onmessage = ({ data }) => resolve(data)));
+  worker.postMessage(file, [port2]);
+  const { blob, error } = await Promise.race([answer, workerFailure]);
+  port1.close();
+  if (error) throw error;
   return { uri: URL.createObjectURL(blob), blob };
 }
 
