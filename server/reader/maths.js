@@ -12,3 +12,5 @@ export function cluster(items, areLinked) {
   }
   return groups;
 }
+
+export const range = (length) => Array.from({ length }, (_, index) => index);

@@ -2,10 +2,12 @@
 // for the fields still in doubt.
 import { aspect, likeness, pad } from './boxes.js';
 import { detectText } from './detect/detectText.js';
+import { findShake } from './detect/findShake.js';
 import { findTicket } from './detect/findTicket.js';
 import { ticketFrame } from './detect/ticketFrame.js';
 import { createPicture } from './prepare/picture.js';
-import { completions, joinRows, SECOND_LOOKS, spelledRows } from './read/secondLooks.js';
+import { mendedBoxes } from './read/fragments.js';
+import { lookAgain } from './read/secondLooks.js';
 import { Transcript } from './read/transcript.js';
 
 // No one scale finds everything: seen large, the big number dissolves into the microtext inside it.
@@ -20,40 +22,26 @@ const LATER_PASSES = [
 const PROMINENT_BOXES = 8;
 
 const tallestFirst = (boxes) => boxes.toSorted((a, b) => b.height - a.height);
-const isNumberShaped = (box) => aspect(box) > 2.4 && aspect(box) < 10;
+const isLine = (box) => aspect(box) > 2.4;
+const isNumberShaped = (box) => isLine(box) && aspect(box) < 10;
 const isTicketShaped = (frame) => aspect(frame) > 1.4 && aspect(frame) < 2.6;
 
-async function lookAgain(transcript, depth) {
-  for (const [field, { isLead, views }] of Object.entries(SECOND_LOOKS)) {
-    const leads = transcript.lines.filter((line) => !line.view && isLead(line));
-    for (const view of views.slice(0, depth)) {
-      for (const { box } of leads) if (transcript.doubts(field)) await transcript.read(box, view);
-    }
-  }
-}
-
-async function mendFragments(transcript) {
-  const detected = transcript.lines.filter(({ view, box }) => !view && !box.isMended && !box.isColumn);
-  const legible = detected.filter(({ text }) => text.length > 0).map(({ box }) => box);
-  const forNumber = transcript.doubts('number')
-    ? [...spelledRows(detected), ...detected.flatMap(completions)]
-    : [];
-  for (const box of [...forNumber, ...joinRows(legible, 0.8)]) {
-    if (!transcript.isFinished) await transcript.read({ ...box, isMended: true });
-  }
-}
-
-async function readUntilSure(transcript, boxes, angle) {
-  const lines = tallestFirst(boxes.filter((box) => aspect(box) > 2.4));
-  const words = boxes.filter((box) => aspect(box) > 1.2 && aspect(box) <= 2.4);
+async function readBoxes(transcript, boxes, angle) {
+  const lines = tallestFirst(boxes.filter(isLine));
+  const words = boxes.filter((box) => aspect(box) > 1.2 && !isLine(box));
   for (const box of [...lines, ...words]) {
-    if (transcript.isFinished) return;
+    if (isLine(box) ? transcript.isFinished : transcript.isEnough) return;
     if (transcript.covers(box)) continue;
     await transcript.readDetected(box, angle);
     await lookAgain(transcript, 1);
   }
+}
+
+async function lookHarder(transcript) {
   await lookAgain(transcript, 2);
-  await mendFragments(transcript);
+  for (const box of mendedBoxes(transcript.lines, { forNumber: transcript.wants('number') })) {
+    if (!transcript.isEnough) await transcript.read(box);
+  }
   await lookAgain(transcript, 2);
 }
 
@@ -74,7 +62,7 @@ async function firstPass(transcript, frame) {
     await transcript.readDetected(box, frame.angle);
   }
   await lookAgain(transcript, 1);
-  await readUntilSure(transcript, boxes, frame.angle);
+  await readBoxes(transcript, boxes, frame.angle);
 }
 
 /** A frame round the lines that read as text, which leaves out the table's grain and takes in a missed edge. */
@@ -91,11 +79,18 @@ export async function readTicket(models, photo, today) {
   if (!frame) return transcript;
 
   await firstPass(transcript, frame);
+  const shake = !transcript.isEnough && findShake(picture, frame);
+  if (shake) {
+    transcript.picture = { ...picture, shake };
+    await firstPass(transcript, frame);
+  }
+  await lookHarder(transcript);
   for (const pass of LATER_PASSES) {
-    if (transcript.isFinished) break;
+    if (transcript.isEnough) break;
     frame = refit(frame, transcript);
-    await readUntilSure(transcript, await detectText(models, picture, frame, pass), frame.angle);
-    await lookAgain(transcript, Infinity);
+    await readBoxes(transcript, await detectText(models, transcript.picture, frame, pass), frame.angle);
+    await lookHarder(transcript);
+    await lookAgain(transcript);
   }
   return transcript;
 }

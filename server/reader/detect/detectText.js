@@ -26,7 +26,6 @@ export async function detectText({ detector }, picture, frame, { side, tone }) {
         width: (blob.width + growth) * scale,
         height: (blob.height + growth) * scale,
         angle: frame.angle + blob.angle,
-        score: blob.score,
       };
     });
 }

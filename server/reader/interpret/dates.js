@@ -12,7 +12,17 @@ const LOOSE = new RegExp(`(3[01]|[0-2]?\\d)[-/.,: ]{0,3}(1[0-2]|0?\\d)[-/.,: ]{0
 const LOOSE_CERTAINTY = 0.45;
 const ANNIVERSARY = /KY ?NIEM|MUNG(?!AY)|[-/.]1[89]\d\d/;
 
-const WEEKDAYS = [/CH[UI]?NHAT/, /THU?HAI/, /THU?BA(?![YV])/, /THUTU/, /THU?NAM/, /THU?SAU/, /THU?BA[YV]/];
+// The accents of "Thứ" often cost it a letter.
+const ORDINAL = '(TH[UI]?|T[A-Z]?U|HI?U)';
+const WEEKDAYS = [
+  /CH[UI]?NHAT/,
+  ...['HAI', 'BA(?![YV])', '(?<=U)TU', 'NAM', 'SAU', 'BA[YV]'].map((name) => new RegExp(ORDINAL + name)),
+];
+const LABELS = new RegExp(
+  [...WEEKDAYS.map(({ source }) => source), 'M.?THUONG|M.?NGAY|NGAY|THANG|NAM|KYVE|LOAI(VE)?'].join('|'),
+  'g',
+);
+const CAPTION_LETTERS = 10;
 
 /** A 15th, 23rd or 31st that has lost its second digit falls on the same weekday; the gap gives it away. */
 function hasGapAfterDay({ marks }, [, day, month, year]) {
@@ -38,13 +48,18 @@ function matches(line, pattern, cap = 1) {
 /** A line about a day that the artwork commemorates. */
 export const isAnniversary = ({ text }) => ANNIVERSARY.test(text);
 
-/** Whole dates, day first. */
-export function datesIn(line) {
+function wholeDates(line) {
   const dates = PATTERNS.flatMap((pattern) => matches(line, pattern));
   if (dates.length > 0 || !/\d ?[-/. ] ?\d|NGAY/.test(line.text)) return dates;
   return matches(line, LOOSE, LOOSE_CERTAINTY).filter(
     ({ digits }) => digits.length > 6 || !line.text.includes(digits),
   );
+}
+
+/** Whole dates, day first. One among other words, as in the artwork's caption, `isPassing`. */
+export function datesIn(line) {
+  const isPassing = lettersOf(line).text.replace(LABELS, '').length >= CAPTION_LETTERS;
+  return wholeDates(line).map((date) => ({ ...date, isPassing }));
 }
 
 /** Days of the week that the line names; 0 is Sunday. */

@@ -1,25 +1,29 @@
 import { overlap, pad } from '../boxes.js';
 import { datesIn, isAnniversary, weekdaysIn } from './dates.js';
-import { isImprint, issuersIn } from './issuers.js';
+import { namesIn } from './names.js';
 import { numbersIn } from './numbers.js';
 import { clearCharacters, lettersOf } from './phrases.js';
+import { codesIn } from './smsCodes.js';
 import { spelledNumbersIn } from './spelledNumbers.js';
 
 const LOTTERY_WORDS =
-  /XOSO|KIENTH|ENTHIET|K[QO]XS|XSKT|G.A.DACBIET|CHNUOC|LOINHA|XS[A-Z]{2,3}G[UOD]?I|SOANXS|M[OD]NGAY|M[OD]THUONG/;
+  /XOSO|KIENTH|ENTHIET|K[QO]XS|XSKT|G.A.DACBIET|CHNUOC|LOINHA|XS[A-Z]{2,3}G[UOD]?I|SOANXS|M[OD]NGAY|M[OD]THUONG|TYDONG/;
+// The printer's line, which names a place that is not the issuer.
+const IMPRINT = /^.{0,3}[IL]?NTAI|INTAI|XNIN|C[PT]Y?IN|PHANIN|NGHIEPIN/;
 const PRIZE_ROW = /^GIAI(NHAT|NHI|BA|TU|NAM|SAU|BAY|TAM)$|^(GIAI|G)\.?[1-8]$/;
 
 /** All that one line says. Each sighting is `{ value, certainty, box }`. */
 export function interpretLine(line) {
+  const letters = lettersOf(line).text;
   const boxIf = (isSo) => (isSo ? [line.box] : []);
   return {
     numbers: [...numbersIn(line), ...spelledNumbersIn(line)],
     dates: datesIn(line),
-    issuers: issuersIn(line),
+    issuers: [...namesIn(line), ...codesIn(line)],
     weekdays: weekdaysIn(line),
-    imprints: boxIf(isImprint(line)),
+    imprints: boxIf(IMPRINT.test(letters)),
     anniversaries: boxIf(isAnniversary(line)),
-    lotteryWords: boxIf(LOTTERY_WORDS.test(lettersOf(line).text)),
+    lotteryWords: boxIf(LOTTERY_WORDS.test(letters)),
     legibleBoxes: boxIf(clearCharacters(line) >= 4),
     prizeRows: line.text.replaceAll(' ', '').match(PRIZE_ROW)?.slice(0, 1) ?? [],
   };

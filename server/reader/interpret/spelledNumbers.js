@@ -7,7 +7,7 @@ const CERTAINTY_BY_ERRORS = [0.95, 0.85, 0.7];
 /** The digit that a word names, allowing one wrong letter if no other word is as close. */
 function digitOf(word) {
   if (DIGIT_WORDS.includes(word)) return { digit: DIGIT_WORDS.indexOf(word), errors: 0 };
-  const close = word.length < 3 ? [] : DIGIT_WORDS.filter((known) => distance(word, known) === 1);
+  const close = DIGIT_WORDS.filter((known) => distance(word, known) === 1);
   return close.length === 1 ? { digit: DIGIT_WORDS.indexOf(close[0]), errors: 1 } : null;
 }
 
@@ -18,7 +18,7 @@ function parses(text, start, count, tolerance) {
     const word = start + length <= text.length && digitOf(text.slice(start, start + length));
     if (!word || word.errors > tolerance) return [];
     // BA and a Y is always BAY.
-    if (length === 2 && /[YV]/.test(text.charAt(start + length))) return [];
+    if (word.digit === 3 && length === 2 && /[YV]/.test(text.charAt(start + length))) return [];
     return parses(text, start + length, count - 1, tolerance - word.errors).map((rest) => ({
       value: word.digit + rest.value,
       errors: word.errors + rest.errors,

@@ -1,6 +1,6 @@
-import { CONFIDENT_READING, drawsOn, getStation, stationsOn } from '../../../rules/index.js';
-import { NORTH } from '../interpret/issuers.js';
-import { judgeDate } from './judgeDate.js';
+import { CONFIDENT_READING, getStation, stationsOn, TICKET_FIELDS } from '../../../rules/index.js';
+import { issuerDrawsOn, NORTH } from '../interpret/issuers.js';
+import { judgeDate, provenDay } from './judgeDate.js';
 import { judgeIssuer } from './judgeIssuer.js';
 import { judgeNumber } from './judgeNumber.js';
 import { judgeScene } from './judgeScene.js';
@@ -20,34 +20,41 @@ function northernStation(issuer, date) {
   return station ? finding(station.id, Math.min(issuer.proof, date.proof)) : NOT_FOUND;
 }
 
-/** The `reading` that the evidence supports, and whether reading more of the photo is pointless (`isFinal`). */
+/**
+ * The `reading` that the evidence supports, and what it means for the search: the fields still `wanted`,
+ * whether more reading is pointless (`isFinal`), or worth only the lines already detected (`isProvisional`).
+ */
 export function judge(evidence, today) {
-  const issuer = judgeIssuer(evidence);
+  const issuer = judgeIssuer(evidence, provenDay(evidence));
   const isNorthern = issuer.value === NORTH;
-  const isDrawDay = (date) =>
-    isNorthern ? stationsOn('N', date).length > 0 : !issuer.value || drawsOn(issuer.value, date);
+  const isDrawDay = (date) => !issuer.value || issuerDrawsOn(issuer.value, date);
   const drawDate = judgeDate(evidence, { isDrawDay, drawsDaily: isNorthern, today });
   const number = judgeNumber(evidence, isNorthern);
   const isMismatched = drawDate.value && !isDrawDay(drawDate.value);
-  const stationId = isNorthern ? northernStation(issuer, drawDate) : issuer;
+  const ownProofs = {
+    number: number.proof,
+    stationId: Math.min(issuer.proof, isMismatched ? DOUBTED : Infinity),
+    drawDate: drawDate.proof,
+  };
+  const station = isNorthern ? northernStation(issuer, drawDate) : issuer;
 
   const { isTable, isCrowded, isOneTicket } = judgeScene(evidence);
-  const limit = isOneTicket ? Infinity : DOUBTED;
-  const proofs = {
-    number: Math.min(number.proof, limit),
-    stationId: Math.min(stationId.proof, isMismatched ? DOUBTED : limit),
-    drawDate: Math.min(drawDate.proof, limit),
-  };
-  const doubtful = Object.keys(proofs).filter((field) => proofs[field] < 1);
+  const proofs = { ...ownProofs, stationId: Math.min(ownProofs.stationId, station.proof) };
+  const proofOf = (field) => Math.min(proofs[field], isOneTicket ? Infinity : DOUBTED);
   const reading = {
     number: number.value,
-    stationId: stationId.value,
+    stationId: station.value,
     drawDate: drawDate.value,
-    region: isNorthern ? 'N' : (getStation(stationId.value)?.region ?? null),
-    confidence: confidenceOf(Math.min(...Object.values(proofs))),
-    doubtful,
+    region: isNorthern ? 'N' : (getStation(station.value)?.region ?? null),
+    confidence: confidenceOf(Math.min(...TICKET_FIELDS.map(proofOf))),
+    doubtful: TICKET_FIELDS.filter((field) => proofOf(field) < 1),
   };
-  const isAllGuessed = [number, stationId, drawDate].every(({ value }) => value);
-  const isHopeless = isTable || ((isCrowded || number.isCrowded) && isAllGuessed);
-  return { reading, isFinal: doubtful.length === 0 || isHopeless };
+  const isAccepted = reading.doubtful.length === 0;
+  const isAllGuessed = TICKET_FIELDS.every((field) => reading[field]);
+  return {
+    reading,
+    wanted: TICKET_FIELDS.filter((field) => ownProofs[field] < 1),
+    isFinal: isTable || (isAccepted && !issuer.isUnlabelled && !drawDate.isUnlabelled),
+    isProvisional: isAccepted || number.isCrowded || (isCrowded && isAllGuessed),
+  };
 }

@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { addDays, weekdayOf } from '../../../rules/index.js';
-import { finding, isConfirmed, NOT_FOUND, tally } from './tally.js';
+import { range } from '../maths.js';
+import { finding, FIRM, isConfirmed, isPrintedTwice, NOT_FOUND, tally } from './tally.js';
 
 const NEEDED_SUPPORT = 0.75;
 // Tickets in people's hands are for the last month's draws or the next few.
@@ -9,14 +10,28 @@ const CURRENT_DAYS = { past: 30, coming: 3 };
 const unpadded = (date) => date.replaceAll('-0', '-');
 const isOneDigitApart = (a, b) => distance(a, b) === 1 || distance(unpadded(a), unpadded(b)) === 1;
 
-/** Whether an old date is one digit from a current one, as 2021 is from 2027 with a stroke lost to glare. */
-function hasCurrentTwin(date, today, isPossible) {
-  const first = addDays(today, -CURRENT_DAYS.past);
-  if (date >= first) return false;
-  const current = Array.from({ length: CURRENT_DAYS.past + CURRENT_DAYS.coming + 1 }, (_, day) =>
-    addDays(first, day),
-  );
-  return current.some((twin) => isOneDigitApart(twin, date) && isPossible(twin));
+/**
+ * Whether a later, current draw is one digit away: the 18th from the 11th, the 15th from the 1st, 2027 from
+ * 2021. People mostly check their newest ticket, so damage to that date is a likely cause of this one.
+ */
+function hasLaterTwin(date, today, isPossible) {
+  return range(CURRENT_DAYS.past + CURRENT_DAYS.coming + 1)
+    .map((day) => addDays(today, day - CURRENT_DAYS.past))
+    .some((twin) => twin > date && isOneDigitApart(twin, date) && isPossible(twin));
+}
+
+/** Whether several views read a print clearly, in a line that says little else. */
+function isClear({ views }) {
+  const apart = { views: views.filter(({ isPassing }) => !isPassing) };
+  return isConfirmed(apart, 2, 0.95) || isConfirmed(apart, 3, 0.85);
+}
+
+/** A date whose day of the week is proved with no help from the issuer, by a second print or by name. */
+export function provenDay({ dates, weekdays }) {
+  const [best] = tally(dates);
+  if (!best || best.votes[0].strength < FIRM) return null;
+  const isProven = weekdays.length > 0 ? weekdays.includes(weekdayOf(best.value)) : isPrintedTwice(best);
+  return isProven ? best.value : null;
 }
 
 /**
@@ -33,11 +48,12 @@ export function judgeDate({ dates, weekdays }, { isDrawDay, drawsDaily, today })
 
   const rival = others.find(({ value }) => isPossible(value));
   const lead = best.support - 3 * (rival?.support ?? 0);
-  const isPrintedTwice = best.votes[1]?.strength >= 0.45;
-  const [first] = best.votes;
-  const isClear = isConfirmed(first, 2, 0.95) || isConfirmed(first, 3, 0.85);
   const isDayChecked = !drawsDaily || isNamedDay(best.value);
   const isWitnessed =
-    isPrintedTwice || (isClear && isDayChecked && !rival && !hasCurrentTwin(best.value, today, isPossible));
-  return finding(best.value, lead / NEEDED_SUPPORT, !isWitnessed || !isPossible(best.value));
+    isPrintedTwice(best) ||
+    (isClear(best.votes[0]) && isDayChecked && !rival && !hasLaterTwin(best.value, today, isPossible));
+  return {
+    ...finding(best.value, lead / NEEDED_SUPPORT, !isWitnessed || !isPossible(best.value)),
+    isUnlabelled: !isPrintedTwice(best) && !isNamedDay(best.value),
+  };
 }

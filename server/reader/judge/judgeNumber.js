@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { looksLikeMoney } from '../interpret/numbers.js';
-import { finding, FIRM, NOT_FOUND, tally } from './tally.js';
+import { finding, FIRM, isConfirmed, isPrintedTwice, NOT_FOUND, tally } from './tally.js';
 
 // More than any one print can give.
 const NEEDED_SUPPORT = 1.45;
@@ -20,17 +20,27 @@ function candidates({ numbers, dates }, isNorthern) {
     .map((sighting) => ({ ...sighting, value: sighting.value.replace(/^0(?=\d{5})/, '') }));
 }
 
-const heightOf = ({ views }) => views[0].box.height;
+// The tightest box, since a coarse detection is loose.
+const heightOf = ({ views }) => Math.min(...views.map(({ box }) => box.height));
 
-const isPrintedTwice = ({ votes }) => votes[1]?.strength >= 0.45;
+/** Blur can turn a 3 into an 8 in both prints, so two glances must be very sure, or borne out by a third. */
+function isBorneOut({ votes }) {
+  const views = votes.flatMap((vote) => vote.views);
+  return views.length > 2 || views.every(({ certainty }) => certainty >= 0.95);
+}
+
+const isWellRead = ({ votes }) => votes[0].strength >= FIRM && isConfirmed(votes[0], 2, 0.9);
 
 /** Whether a rival is better explained as a second ticket than as a slip, or a neighbour's edge. */
 function isAnotherTicket(rival, best) {
   const [vote] = rival.votes;
   if (isPrintedTwice(rival)) return true;
-  if (vote.strength < FIRM) return false;
+  if (vote.views[0].isSpelled && vote.strength >= 0.7) return true;
+  // Poor views of a clear print must not wear it down, unless some of them read it as the best number.
+  const isMisread = best.votes.some(({ print }) => print === vote.print);
+  if (vote.strength < FIRM && (isMisread || !isConfirmed(vote, 2, 0.95))) return false;
   const size = heightOf(vote) / Math.max(...best.votes.map(heightOf));
-  return distance(rival.value, best.value) > 1 || (size > 0.65 && size < 1.5);
+  return distance(rival.value, best.value) > 1 || size > 0.65;
 }
 
 /** A number is proved by two separate prints, in digits or in words, that outweigh any other number. */
@@ -42,8 +52,10 @@ export function judgeNumber(evidence, isNorthern) {
   const lead = best.support - (rivals[0]?.support ?? 0);
   const isOnlySpelled = best.votes.every(({ views }) => views[0].isSpelled);
   const isContested = rivals.some((rival) => isAnotherTicket(rival, best));
+  const isPlainlyOther = (rival) =>
+    isPrintedTwice(rival) || (isWellRead(rival) && distance(rival.value, best.value) > 2);
   return {
-    ...finding(best.value, lead / NEEDED_SUPPORT, isContested || isOnlySpelled),
-    isCrowded: isPrintedTwice(best) && rivals.some(isPrintedTwice),
+    ...finding(best.value, lead / NEEDED_SUPPORT, isContested || isOnlySpelled || !isBorneOut(best)),
+    isCrowded: isPrintedTwice(best) && rivals.some(isPlainlyOther),
   };
 }

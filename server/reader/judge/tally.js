@@ -14,7 +14,7 @@ function voteOf(print, value) {
     .filter((sighting) => sighting.value === value)
     .sort((a, b) => b.certainty - a.certainty);
   const share = weigh(views) / weigh(print);
-  return { views, share, strength: views[0].certainty ** 2 * share };
+  return { print, views, strength: views[0].certainty ** 2 * share };
 }
 
 /**
@@ -36,6 +36,8 @@ export function tally(sightings) {
 
 /** Whether `count` views of one print read it alike, each at least this surely. */
 export const isConfirmed = ({ views }, count, certainty) => views[count - 1]?.certainty >= certainty;
+
+export const isPrintedTwice = ({ votes }) => votes[1]?.strength >= 0.45;
 
 /** A field's `proof` is its evidence as a multiple of what acceptance takes; a veto keeps it under 1. */
 export const finding = (value, proof, isVetoed) => ({

@@ -1,20 +1,21 @@
 // Each tone turns a view's 0 to 255 planes, in place, into the -1 to 1 that the models expect.
-import { clamp } from '../maths.js';
 
 const CLIPPED_SHARE = 0.01;
+const SAMPLED_EVERY = 7;
 const NARROWEST_RANGE = 40;
 
 function stretch(values) {
   const counts = new Uint32Array(256);
-  for (let index = 0; index < values.length; index++) counts[values[index] | 0]++;
-  const clipped = values.length * CLIPPED_SHARE;
+  for (let index = 0; index < values.length; index += SAMPLED_EVERY) counts[values[index] | 0]++;
+  const clipped = (values.length / SAMPLED_EVERY) * CLIPPED_SHARE;
   let [low, high] = [0, 255];
   for (let seen = counts[low]; seen < clipped; seen += counts[low]) low++;
   for (let seen = counts[high]; seen < clipped; seen += counts[high]) high--;
   const middle = (low + high) / 2;
   const gain = 2 / Math.max(NARROWEST_RANGE, high - low);
   for (let index = 0; index < values.length; index++) {
-    values[index] = clamp((values[index] - middle) * gain, -1, 1);
+    const value = (values[index] - middle) * gain;
+    values[index] = value < -1 ? -1 : value > 1 ? 1 : value;
   }
 }
 

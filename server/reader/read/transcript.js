@@ -1,5 +1,5 @@
 import { area, aspect, facing, likeness, QUARTER_TURN, sharedArea, turn } from '../boxes.js';
-import { flipVote } from '../detect/findTicket.js';
+import { flipVote } from '../detect/wayUp.js';
 import { gatherEvidence, interpretLine } from '../interpret/interpret.js';
 import { clearCharacters } from '../interpret/phrases.js';
 import { judge } from '../judge/judge.js';
@@ -7,7 +7,7 @@ import { readLine } from './readLine.js';
 
 const SAME_BOX = 0.72;
 // Characters' worth of reading, which bounds the time that a hopeless photo can take.
-const BUDGET = 1100;
+const BUDGET = 900;
 
 const isSameBox = (a, b) =>
   a.isColumn === b.isColumn && Math.cos(a.angle - b.angle) > 0.9 && likeness(a, b) > SAME_BOX;
@@ -30,8 +30,13 @@ export class Transcript {
     return this.judgement.isFinal || this.#spent >= BUDGET;
   }
 
-  doubts(field) {
-    return !this.isFinished && this.judgement.reading.doubtful.includes(field);
+  /** Whether there is nothing to look for, once the lines already detected have been read. */
+  get isEnough() {
+    return this.isFinished || this.judgement.isProvisional;
+  }
+
+  wants(field) {
+    return !this.isEnough && this.judgement.wanted.includes(field);
   }
 
   /** Whether the place has been read clearly already, through a box of this or a larger size. */
@@ -39,13 +44,18 @@ export class Transcript {
     return this.lines.some((line) => isClear(line) && sharedArea(line.box, box) > 0.6 * area(box));
   }
 
+  #hasRead(box, view) {
+    return this.lines.some(
+      (line) => line.view === view && line.picture === this.picture && isSameBox(line.box, box),
+    );
+  }
+
   /** Reads a box through a view, unless that has been done. */
   async read(box, view) {
-    if (this.#spent >= BUDGET || this.lines.some((line) => line.view === view && isSameBox(line.box, box)))
-      return;
+    if (this.#spent >= BUDGET || this.#hasRead(box, view)) return;
     const line = await readLine(this.models, this.picture, box, view);
     this.#spent += 2 + Math.min(20, aspect(box) * (view?.stretch ?? 1));
-    this.lines.push({ ...line, ...interpretLine(line), box, view });
+    this.lines.push({ ...line, ...interpretLine(line), box, view, picture: this.picture });
     this.judgement = judge(gatherEvidence(this.lines), this.today);
     return line;
   }
@@ -54,7 +64,7 @@ export class Transcript {
   async readDetected(detected, angle) {
     const isSideways = Math.abs(Math.sin(detected.angle - angle)) > 0.8;
     const box = facing(detected, isSideways ? angle + QUARTER_TURN : angle);
-    if (this.lines.some((line) => isSameBox(line.box, box) || isSameBox(line.box, turn(box, 2)))) return;
+    if (this.#hasRead(box) || this.#hasRead(turn(box, 2))) return;
     const isFlipped = async (threshold) => (await flipVote(this.models, this.picture, box)) > threshold;
 
     if (!isSideways) {

@@ -20,9 +20,10 @@ const TITLE = 'XO SO KIEN THIET DONG NAI';
 
 test('every Southern station is known by its SMS codes', () => {
   for (const { id, smsCodes } of STATIONS.filter(({ region }) => region === 'S')) {
-    const date = recentDrawDates(id, '2027-01-06', 1)[0].split('-').reverse().join('-');
+    const [drawDate] = recentDrawDates(id, '2027-01-06', 1);
+    const date = drawDate.split('-').reverse().join('-');
     for (const code of smsCodes) {
-      const reading = read(`SOAN ${code}GUI 997`, date, '074380', 'K074380');
+      const reading = read(`SOAN ${code}GUI 997`, date, date, '074380', 'K074380');
       assert.deepEqual([reading.stationId, reading.number, reading.doubtful], [id, '074380', []]);
     }
   }
