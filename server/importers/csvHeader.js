@@ -4,6 +4,8 @@ import { SERIES_CODES_LABEL, TIER_LABEL, tierNamed } from './labels.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_SEARCHED = 30;
+// Parsing a file that is all one line, once for each delimiter, would take many seconds.
+const LONGEST_HEADER = 100_000;
 
 const FIELDS = {
   date: /^(draw ?)?date$|^ngay( (quay|xo|mo thuong)( so| thuong)?| thang( nam)?)?$/,
@@ -39,6 +41,7 @@ function columnsOf(cells) {
 /** The header's `line`, `delimiter` and `columns`, below whatever title the file has; null if there is none. */
 export function findHeader(lines) {
   for (const [index, text] of lines.slice(0, LINES_SEARCHED).entries()) {
+    if (text.length > LONGEST_HEADER) continue;
     for (const delimiter of DELIMITERS) {
       const [cells = []] = parse(text, { ...csvOptions(delimiter), skip_records_with_error: true });
       const columns = columnsOf(cells);

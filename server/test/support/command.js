@@ -33,7 +33,7 @@ export async function listening({ child, output, finished }) {
   return { address, stop };
 }
 
-export const startCommand = (args, { dataDir, databaseUrl = '', env }) =>
+const startCommand = (args, { dataDir, databaseUrl = '', env }) =>
   startProgram([CLI, ...args, '--data', dataDir], { DATABASE_URL: databaseUrl, ...env });
 
 export const runCommand = (args, place) => startCommand(args, place).finished;
