@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { isTrustedReading } from '../../../../rules';
 import { useServices } from '../../contexts/ServicesContext';
 
 /** Takes a photo from the camera or library through to a reading, reporting each step to `dispatch`. */
 export function useScanner(dispatch) {
-  const { device, recognition, feed, clock, diagnostics } = useServices();
+  const { device, recognition, clock, diagnostics } = useServices();
   const current = useRef(null);
   const fail = (failure) => dispatch({ type: 'scanMoved', scan: { step: 'failed', failure } });
 
@@ -28,12 +27,8 @@ export function useScanner(dispatch) {
     // Also silences progress events that arrive after the answer.
     stop();
     diagnostics.count(reading ? 'photoRead' : 'photoFailed');
-    if (!reading) return fail(failure);
-    const today = clock.today();
-    // The result travels while its card is being drawn. The card shows any failure.
-    if (isTrustedReading(reading, today))
-      feed.client.prefetchQuery(feed.query(reading.region, reading.drawDate));
-    return dispatch({ type: 'photoRead', reading, today });
+    if (reading) dispatch({ type: 'photoRead', reading, today: clock.today() });
+    else fail(failure);
   }
 
   async function scanPicture(picking, source) {
