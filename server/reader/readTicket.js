@@ -18,7 +18,10 @@ const LATER_PASSES = [
   { side: 352, tone: 'green' },
   { side: 704 },
   { side: 224, tone: 'redInk' },
+  { side: 544, isSharpened: true },
 ];
+// The radius that sharpening assumes, in ticket widths.
+const SOFT_FOCUS = 0.003;
 const PROMINENT_BOXES = 8;
 
 const tallestFirst = (boxes) => boxes.toSorted((a, b) => b.height - a.height);
@@ -81,13 +84,14 @@ export async function readTicket(models, photo, today) {
   await firstPass(transcript, frame);
   const shake = !transcript.isEnough && findShake(picture, frame);
   if (shake) {
-    transcript.picture = { ...picture, shake };
+    transcript.picture = { ...picture, blur: { shake } };
     await firstPass(transcript, frame);
   }
   await lookHarder(transcript);
   for (const pass of LATER_PASSES) {
     if (transcript.isEnough) break;
     frame = refit(frame, transcript);
+    if (pass.isSharpened) transcript.picture = { ...picture, blur: { radius: frame.width * SOFT_FOCUS } };
     await readBoxes(transcript, await detectText(models, transcript.picture, frame, pass), frame.angle);
     await lookHarder(transcript);
     await lookAgain(transcript);

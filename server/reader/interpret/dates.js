@@ -18,10 +18,8 @@ const WEEKDAYS = [
   /CH[UI]?NHAT/,
   ...['HAI', 'BA(?![YV])', '(?<=U)TU', 'NAM', 'SAU', 'BA[YV]'].map((name) => new RegExp(ORDINAL + name)),
 ];
-const LABELS = new RegExp(
-  [...WEEKDAYS.map(({ source }) => source), 'M.?THUONG|M.?NGAY|NGAY|THANG|NAM|KYVE|LOAI(VE)?'].join('|'),
-  'g',
-);
+const DRAW_LABEL = /M[OD]R?(THUONG|NGAY)/;
+const DATE_WORDS = /NGAY|THANG|NAM|KYVE|LOAI(VE)?/g;
 const CAPTION_LETTERS = 10;
 
 /** A 15th, 23rd or 31st that has lost its second digit falls on the same weekday; the gap gives it away. */
@@ -58,7 +56,9 @@ function wholeDates(line) {
 
 /** Whole dates, day first. One among other words, as in the artwork's caption, `isPassing`. */
 export function datesIn(line) {
-  const isPassing = lettersOf(line).text.replace(LABELS, '').length >= CAPTION_LETTERS;
+  const letters = lettersOf(line).text;
+  const isLabelled = DRAW_LABEL.test(letters) || weekdaysIn(line).length > 0;
+  const isPassing = !isLabelled && letters.replace(DATE_WORDS, '').length >= CAPTION_LETTERS;
   return wholeDates(line).map((date) => ({ ...date, isPassing }));
 }
 

@@ -10,6 +10,8 @@ const LOTTERY_WORDS =
   /XOSO|KIENTH|ENTHIET|K[QO]XS|XSKT|G.A.DACBIET|CHNUOC|LOINHA|XS[A-Z]{2,3}G[UOD]?I|SOANXS|M[OD]NGAY|M[OD]THUONG|TYDONG/;
 // The printer's line, which names a place that is not the issuer.
 const IMPRINT = /^.{0,3}[IL]?NTAI|INTAI|XNIN|C[PT]Y?IN|PHANIN|NGHIEPIN/;
+// A code and the numbers to text it to, which run together into six digits.
+const SMS_LINE = /XS[A-Z]{2,3}\D{0,6}\d{3}/;
 const PRIZE_ROW = /^GIAI(NHAT|NHI|BA|TU|NAM|SAU|BAY|TAM)$|^(GIAI|G)\.?[1-8]$/;
 
 /** All that one line says. Each sighting is `{ value, certainty, box }`. */
@@ -22,6 +24,7 @@ export function interpretLine(line) {
     issuers: [...namesIn(line), ...codesIn(line)],
     weekdays: weekdaysIn(line),
     imprints: boxIf(IMPRINT.test(letters)),
+    smsLines: boxIf(SMS_LINE.test(line.text) && !line.box.isMended),
     anniversaries: boxIf(isAnniversary(line)),
     lotteryWords: boxIf(LOTTERY_WORDS.test(letters)),
     legibleBoxes: boxIf(clearCharacters(line) >= 4),
@@ -36,7 +39,7 @@ export function gatherEvidence(interpretedLines) {
   const outside = (sightings, boxes) =>
     sightings.filter(({ box }) => !boxes.some((other) => overlap(other, box) > 0.7));
   return {
-    numbers: all('numbers'),
+    numbers: outside(all('numbers'), all('smsLines')),
     dates: outside(all('dates'), all('anniversaries')),
     issuers: outside(
       all('issuers'),

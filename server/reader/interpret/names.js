@@ -23,10 +23,12 @@ function weightsByErrors(name) {
   return name.length === 5 ? [1, 0.7] : [1];
 }
 
-/** Where a name differs by one letter from another issuer's, as Kiên Giang does from Tiền Giang; else -1. */
-function tellingLetter({ id, name }) {
+/** Where a name differs by one letter from another's of the same day, as Kiên Giang does from Tiền Giang; else -1. */
+function tellingLetter(entry) {
+  const { name } = entry;
   const twin = NAMES.find(
-    (other) => other.id !== id && other.name.length === name.length && distance(other.name, name) === 1,
+    (other) =>
+      shareADay(other, entry) && other.name.length === name.length && distance(other.name, name) === 1,
   );
   return twin ? [...name].findIndex((letter, index) => letter !== twin.name[index]) : -1;
 }
@@ -73,6 +75,7 @@ export function namesIn(line) {
   return best.flatMap((match) => {
     const setting = settingOf(letters.text, match);
     if (!setting) return [];
+    const hasTwin = TELLING_LETTERS.get(match.name) >= 0;
     return {
       value: match.id,
       certainty:
@@ -81,8 +84,9 @@ export function namesIn(line) {
         distinctness({ ...letters, text: searched }, match),
       box: boxOf(letters, match.start, match.end),
       isPassing: setting === 'passing',
-      isTitled: setting === 'titled',
-      isDistinctive: setting === 'titled' && match.errors === 0 && TELLING_LETTERS.get(match.name) < 0,
+      lookAlike: hasTwin ? 'name' : null,
+      isLabelled: setting === 'titled',
+      isDistinctive: setting === 'titled' && match.errors === 0 && !hasTwin,
     };
   });
 }

@@ -4,13 +4,13 @@ import { boxOf, keepOnly, leastCertainty } from './phrases.js';
 const ALONE = /(?<=^[-.,:/]?[A-Z]{0,2}[-.:]?)\d{5,6}(?=[-.,:/]?[A-Z]{0,2}[-.,:/]?$)/g;
 const AMONG_WORDS = /(?<=^|[A-Z] ?|\d{4} )\d{6}(?=$| ?[A-Z]| \d{1,2}[-/.])/g;
 // "XS 8597" with its S read as a 5.
-const SMS_LINE = /X5\d{4}(?!\d)/;
+const MISREAD_SMS_NUMBER = /X5\d{4}(?!\d)/;
 
 /** Runs of five or six digits that could be the ticket's number. */
 export function numbersIn(line) {
   const unspaced = keepOnly(line, /\S/);
   const [source, pattern] = unspaced.text.match(ALONE) ? [unspaced, ALONE] : [line, AMONG_WORDS];
-  if (SMS_LINE.test(source.text)) return [];
+  if (MISREAD_SMS_NUMBER.test(source.text)) return [];
   return [...source.text.matchAll(pattern)].map(({ 0: value, index }) => ({
     value,
     certainty: leastCertainty(source, index, index + value.length),

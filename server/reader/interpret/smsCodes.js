@@ -4,7 +4,6 @@ import { boxOf, leastCertainty } from './phrases.js';
 
 // "Gửi" follows a code, often with no space read between.
 const SEND = 'G[UOD]?I';
-const NEEDED_ALONE = { unique: 0.85, twinned: 0.95 };
 
 const CODES = ISSUERS.flatMap((issuer) => issuer.smsCodes.map((code) => ({ ...issuer, code })));
 
@@ -17,13 +16,13 @@ const PATTERNS = CODES.map((entry) => {
   return {
     id: entry.id,
     pattern: new RegExp(`(?<!K[QO])${entry.code}(?=${ending})`),
-    neededAlone: twins.length > 0 ? NEEDED_ALONE.twinned : NEEDED_ALONE.unique,
+    lookAlike: twins.length > 0 ? 'code' : null,
   };
 });
 
-/** The issuers whose SMS codes are in a line. `neededAlone` is the certainty at which one print is proof. */
+/** The issuers whose SMS codes are in a line. */
 export const codesIn = (line) =>
-  PATTERNS.flatMap(({ id, pattern, neededAlone }) => {
+  PATTERNS.flatMap(({ id, pattern, lookAlike }) => {
     const match = pattern.exec(line.text);
     if (!match) return [];
     const [start, end] = [match.index, match.index + match[0].length];
@@ -31,6 +30,7 @@ export const codesIn = (line) =>
       value: id,
       certainty: leastCertainty(line, start + 'XS'.length, end),
       box: boxOf(line, start, end),
-      neededAlone,
+      isLabelled: true,
+      lookAlike,
     };
   });

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { addDays, weekdayOf } from '../../../rules/index.js';
 import { range } from '../maths.js';
-import { finding, FIRM, isConfirmed, isPrintedTwice, NOT_FOUND, tally } from './tally.js';
+import { finding, FIRM, isConfirmed, isPrintedTwice, NOT_FOUND, tally, TWO_PRINTS } from './tally.js';
 
 const NEEDED_SUPPORT = 0.75;
 // Tickets in people's hands are for the last month's draws or the next few.
@@ -49,9 +49,12 @@ export function judgeDate({ dates, weekdays }, { isDrawDay, drawsDaily, today })
   const rival = others.find(({ value }) => isPossible(value));
   const lead = best.support - 3 * (rival?.support ?? 0);
   const isDayChecked = !drawsDaily || isNamedDay(best.value);
+  const isInQuestion = Boolean(rival) || hasLaterTwin(best.value, today, isPossible);
   const isWitnessed =
-    isPrintedTwice(best) ||
-    (isClear(best.votes[0]) && isDayChecked && !rival && !hasLaterTwin(best.value, today, isPossible));
+    (isPrintedTwice(best) &&
+      best.votes[0].strength >= FIRM &&
+      (!isInQuestion || best.support >= TWO_PRINTS)) ||
+    (isClear(best.votes[0]) && isDayChecked && !isInQuestion);
   return {
     ...finding(best.value, lead / NEEDED_SUPPORT, !isWitnessed || !isPossible(best.value)),
     isUnlabelled: !isPrintedTwice(best) && !isNamedDay(best.value),

@@ -1,15 +1,20 @@
 import { issuerDrawsOn } from '../interpret/issuers.js';
 import { finding, isConfirmed, NOT_FOUND, tally } from './tally.js';
 
-// A proven day leaves six or seven of the 36 issuers, so less evidence tells them apart.
+// The `support` that proves an issuer, and the `certainty` at which two views of one print are enough.
 const NEEDED = {
   amongAll: { support: 0.72, certainty: 0.85 },
+  // A proven day leaves only six to eight issuers to tell apart.
   amongTheDays: { support: 0.45, certainty: 0.68 },
+  // It does not tell Kiên Giang from Tiền Giang, or XSBT from XSVT.
+  lookAlike: { name: { support: 0.72, certainty: 0.85 }, code: { support: 0.85, certainty: 0.92 } },
 };
 
-const isEnoughAlone = (vote, certainty) =>
-  vote.views.some(({ isDistinctive }) => isDistinctive) ||
-  (isConfirmed(vote, 2, certainty) && vote.views[0].certainty >= (vote.views[0].neededAlone ?? 0));
+function neededFor({ votes }, isDue) {
+  const kinds = votes.map(({ views }) => views[0].lookAlike);
+  if (kinds.every(Boolean)) return NEEDED.lookAlike[kinds[0]];
+  return isDue ? NEEDED.amongTheDays : NEEDED.amongAll;
+}
 
 /**
  * An issuer is proved by its own name or code, which `provenDay` can second but never replace. A place
@@ -22,13 +27,18 @@ export function judgeIssuer({ issuers }, provenDay) {
   const [best, ...rivals] = ranked(issuers.filter(({ isPassing }) => !isPassing));
   if (!best) return issuers.length > 0 ? finding(ranked(issuers)[0].value, 0.3) : NOT_FOUND;
 
-  const needed = isDue(best) ? NEEDED.amongTheDays : NEEDED.amongAll;
+  const needed = neededFor(best, isDue(best));
   const lead = best.support - Math.max(0, ...rivals.map((rival) => weight(rival) * (isDue(rival) ? 2 : 1)));
-  const isNamedTwice = best.votes[1]?.strength >= 0.3;
-  const isSeconded = isNamedTwice || isEnoughAlone(best.votes[0], needed.certainty);
-  const isContested = rivals.some(({ votes }) => votes[0].strength >= 0.85);
-  return {
-    ...finding(best.value, lead / needed.support, !isSeconded || isContested),
-    isUnlabelled: !isNamedTwice && !best.votes[0].views.some(({ isTitled }) => isTitled),
-  };
+  const [first, second] = best.votes;
+  const isNamedTwice = second?.strength >= 0.3;
+  const isSeconded =
+    isNamedTwice ||
+    first.views.some(({ isDistinctive }) => isDistinctive) ||
+    isConfirmed(first, 2, needed.certainty);
+  // A name with no title beside it may be a caption or an agent's stamp.
+  const isUnlabelled = !isNamedTwice && !first.views.some(({ isLabelled }) => isLabelled);
+  const isContested =
+    rivals.some(({ votes }) => votes[0].strength >= 0.85) ||
+    (isUnlabelled && issuers.some((other) => other.value !== best.value && isDue(other)));
+  return { ...finding(best.value, lead / needed.support, !isSeconded || isContested), isUnlabelled };
 }

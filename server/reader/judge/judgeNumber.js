@@ -1,9 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { looksLikeMoney } from '../interpret/numbers.js';
-import { finding, FIRM, isConfirmed, isPrintedTwice, NOT_FOUND, tally } from './tally.js';
-
-// More than any one print can give.
-const NEEDED_SUPPORT = 1.45;
+import { finding, FIRM, isConfirmed, isPrintedTwice, NOT_FOUND, tally, TWO_PRINTS } from './tally.js';
 
 function candidates({ numbers, dates }, isNorthern) {
   const spelled = numbers.filter(({ isSpelled }) => isSpelled).map(({ value }) => value);
@@ -55,7 +52,7 @@ export function judgeNumber(evidence, isNorthern) {
   const isPlainlyOther = (rival) =>
     isPrintedTwice(rival) || (isWellRead(rival) && distance(rival.value, best.value) > 2);
   return {
-    ...finding(best.value, lead / NEEDED_SUPPORT, isContested || isOnlySpelled || !isBorneOut(best)),
+    ...finding(best.value, lead / TWO_PRINTS, isContested || isOnlySpelled || !isBorneOut(best)),
     isCrowded: isPrintedTwice(best) && rivals.some(isPlainlyOther),
   };
 }

@@ -9,10 +9,10 @@ const TALLEST_TICKET = 0.8;
 /** A results table lists many numbers of five digits; a ticket has only scraps of its own. */
 function isResultsTable({ numbers, prizeRows }) {
   const isScrap = (value) => numbers.some((other) => other.value !== value && other.value.includes(value));
-  const listed = numbers.filter(
-    ({ value, certainty }) => value.length === 5 && certainty > 0.9 && !isScrap(value),
+  const listed = tally(numbers).filter(
+    ({ value, votes }) => value.length === 5 && votes[0].strength >= FIRM && !isScrap(value),
   );
-  return prizeRows >= 3 || new Set(listed.map(({ value }) => value)).size >= 4;
+  return prizeRows >= 3 || listed.length >= 4;
 }
 
 function isTooTall({ numbers, dates, issuers, lotteryWords, legibleBoxes }) {

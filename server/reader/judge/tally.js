@@ -7,6 +7,9 @@ const SAME_PRINT = 0.45;
 /** The strength of a print that was read clearly, and always alike. */
 export const FIRM = 0.75;
 
+/** More support than any one print can give. */
+export const TWO_PRINTS = 1.45;
+
 const weigh = (sightings) => sum(sightings.map(({ certainty }) => certainty ** 4));
 
 function voteOf(print, value) {

@@ -1,6 +1,6 @@
 import { toLocal, toPhoto } from '../boxes.js';
 import { clamp } from '../maths.js';
-import { applyTaps, unsmearing } from './unsmear.js';
+import { applyTaps, deblurringTaps } from './deblur.js';
 
 const SUBPIXEL_BITS = 8;
 const SUBPIXELS = 1 << SUBPIXEL_BITS;
@@ -69,17 +69,17 @@ function sample(levels, box, width, height, slant) {
 
 /**
  * The area under `box`, straightened to `width` by `height`: blue, green and red planes, as the models
- * take them. Strokes that lean by `slant` come out upright, and a picture's `shake` is undone.
+ * take them. Strokes that lean by `slant` come out upright, and a picture's `blur` is undone.
  */
-export function cutView({ levels, shake }, box, width, height, slant = 0) {
-  if (!shake) return sample(levels, box, width, height, slant);
-  const [along, across] = toLocal({ x: 0, y: 0, angle: box.angle }, shake);
+export function cutView({ levels, blur }, box, width, height, slant = 0) {
+  if (!blur) return sample(levels, box, width, height, slant);
   const [zoomX, zoomY] = [width / box.width, height / box.height];
-  const taps = unsmearing((along - slant * across) * zoomX, across * zoomY, Math.hypot(along, across));
-  const [outerWidth, outerHeight] = [
-    width + 2 * Math.abs(taps.at(-1).right),
-    height + 2 * Math.abs(taps.at(-1).down),
-  ];
+  const taps = deblurringTaps(blur, (line) => {
+    const [along, across] = toLocal({ x: 0, y: 0, angle: box.angle }, line);
+    return [(along - slant * across) * zoomX, across * zoomY];
+  });
+  const outerWidth = width + 2 * Math.max(...taps.map(({ right }) => Math.abs(right)));
+  const outerHeight = height + 2 * Math.max(...taps.map(({ down }) => Math.abs(down)));
   const outer = { ...box, width: outerWidth / zoomX, height: outerHeight / zoomY };
   return applyTaps(sample(levels, outer, outerWidth, outerHeight, slant), taps, width, height);
 }

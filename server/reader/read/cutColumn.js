@@ -33,18 +33,24 @@ function findCells(profile) {
 }
 
 /** Sets the stacked digits of a column side by side. The box points down the column. */
-export function cutColumn(picture, box, height) {
-  const searched = pad(box, 0.5, -0.2);
+export function cutColumn(picture, box, height, { along, across, stretch }) {
+  const searched = pad(box, 0.35 + along, -0.2);
   const cells = findCells(inkProfile(picture, searched));
   const pitch = cells.pitch * searched.width;
-  const width = CELL_WIDTH * DIGITS;
+  const cellWidth = 4 * Math.round((CELL_WIDTH * stretch) / 4);
+  const width = cellWidth * DIGITS;
   const planes = new Float32Array(3 * height * width);
   for (let digit = 0; digit < DIGITS; digit++) {
     const centre = toPhoto(box, (cells.start - 0.5) * searched.width + (digit + 0.5) * pitch, 0);
-    const cell = { ...centre, width: pitch * 0.85, height: pitch * 1.05, angle: box.angle - Math.PI / 2 };
-    const cut = cutView(picture, cell, CELL_WIDTH, height).planes;
+    const cell = {
+      ...centre,
+      width: pitch * 0.85,
+      height: pitch * (1.05 + across),
+      angle: box.angle - Math.PI / 2,
+    };
+    const cut = cutView(picture, cell, cellWidth, height).planes;
     for (let row = 0; row < 3 * height; row++) {
-      planes.set(cut.subarray(row * CELL_WIDTH, (row + 1) * CELL_WIDTH), row * width + digit * CELL_WIDTH);
+      planes.set(cut.subarray(row * cellWidth, (row + 1) * cellWidth), row * width + digit * cellWidth);
     }
   }
   return { planes, width, height };

@@ -7,7 +7,7 @@ import { readLine } from './readLine.js';
 
 const SAME_BOX = 0.72;
 // Characters' worth of reading, which bounds the time that a hopeless photo can take.
-const BUDGET = 900;
+const BUDGET = 700;
 
 const isSameBox = (a, b) =>
   a.isColumn === b.isColumn && Math.cos(a.angle - b.angle) > 0.9 && likeness(a, b) > SAME_BOX;
@@ -18,7 +18,7 @@ const isClear = (line) => line && line.text.length >= 6 && clearCharacters(line)
 export class Transcript {
   lines = [];
   judgement = judge(gatherEvidence([]));
-  #spent = 0;
+  spent = 0;
 
   constructor(models, picture, today) {
     this.today = today;
@@ -27,7 +27,7 @@ export class Transcript {
   }
 
   get isFinished() {
-    return this.judgement.isFinal || this.#spent >= BUDGET;
+    return this.judgement.isFinal || this.spent >= BUDGET;
   }
 
   /** Whether there is nothing to look for, once the lines already detected have been read. */
@@ -52,9 +52,9 @@ export class Transcript {
 
   /** Reads a box through a view, unless that has been done. */
   async read(box, view) {
-    if (this.#spent >= BUDGET || this.#hasRead(box, view)) return;
+    if (this.spent >= BUDGET || this.#hasRead(box, view)) return;
     const line = await readLine(this.models, this.picture, box, view);
-    this.#spent += 2 + Math.min(20, aspect(box) * (view?.stretch ?? 1));
+    this.spent += 2 + Math.min(20, aspect(box) * (view?.stretch ?? 1));
     this.lines.push({ ...line, ...interpretLine(line), box, view, picture: this.picture });
     this.judgement = judge(gatherEvidence(this.lines), this.today);
     return line;

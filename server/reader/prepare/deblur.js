@@ -1,3 +1,5 @@
+// A blur is a `shake` along a line `{ x, y }`, or a soft focus of some `radius`, in the photo's pixels.
+// A filter is a list of taps, each of which weighs the two pixels at plus and minus `right`, `down`.
 import { range, sum } from '../maths.js';
 
 // How far the filter reaches to each side, in lengths of the smear.
@@ -7,6 +9,8 @@ const FREQUENCIES = range(64).map((index) => (Math.PI * (index + 0.5)) / 64);
 // Holds back the frequencies that the smear all but erased, where there is only noise to restore.
 const NOISE = 0.012;
 const NEGLIGIBLE_WEIGHT = 0.02;
+const RING_TAPS = 4;
+const SHARPENING = 2;
 
 /** One half of the symmetric Wiener filter for an even smear of `steps` samples. */
 function wienerTaps(steps) {
@@ -26,22 +30,39 @@ function wienerTaps(steps) {
   return taps.map(({ offset, weight }) => ({ offset, weight: weight / total }));
 }
 
-/** The filter that undoes a smear spanning `right` by `down` of a view's pixels and `length` of the photo's. */
-export function unsmearing(right, down, length) {
-  const steps = Math.round(Math.min(MOST_STEPS, length, Math.max(Math.abs(right), Math.abs(down))));
-  if (steps < 2) return [{ right: 0, down: 0, weight: 0.5 }];
-  return wienerTaps(steps).map(({ offset, weight }) => ({
-    right: Math.round((offset * right) / steps),
-    down: Math.round((offset * down) / steps),
-    weight,
-  }));
+const tap = ([right, down], share, weight) => ({
+  right: Math.round(right * share),
+  down: Math.round(down * share),
+  weight,
+});
+
+function unsmearingTaps(shake, toView) {
+  const span = toView(shake);
+  const steps = Math.round(
+    Math.min(MOST_STEPS, Math.hypot(shake.x, shake.y), Math.max(...span.map(Math.abs))),
+  );
+  if (steps < 2) return [tap(span, 0, 0.5)];
+  return wienerTaps(steps).map(({ offset, weight }) => tap(span, offset / steps, weight));
 }
+
+/** An unsharp mask: each pixel's difference from a ring round it, added back. */
+function sharpeningTaps(radius, toView) {
+  const ring = range(RING_TAPS).map((index) => {
+    const angle = (Math.PI * index) / RING_TAPS;
+    return tap(toView({ x: Math.cos(angle), y: Math.sin(angle) }), radius, -SHARPENING / (2 * RING_TAPS));
+  });
+  return [tap([0, 0], 0, (1 + SHARPENING) / 2), ...ring];
+}
+
+/** The filter that undoes a blur in a view. `toView` turns a line of the photo into `[right, down]`. */
+export const deblurringTaps = ({ shake, radius }, toView) =>
+  shake ? unsmearingTaps(shake, toView) : sharpeningTaps(radius, toView);
 
 function filterRow(source, from, target, to, count, offsets, weights) {
   for (let index = 0; index < count; index++) {
     let value = 0;
-    for (let tap = 0; tap < offsets.length; tap++) {
-      value += weights[tap] * (source[from + index + offsets[tap]] + source[from + index - offsets[tap]]);
+    for (let at = 0; at < offsets.length; at++) {
+      value += weights[at] * (source[from + index + offsets[at]] + source[from + index - offsets[at]]);
     }
     target[to + index] = value < 0 ? 0 : value > 255 ? 255 : value;
   }
