@@ -1,7 +1,6 @@
 // The search: read what is likeliest to matter, stop once the judge is satisfied, and look harder only
 // for the fields still in doubt.
 import { aspect, likeness, pad } from './boxes.js';
-import { detectText } from './detect/detectText.js';
 import { findShake } from './detect/findShake.js';
 import { findTicket } from './detect/findTicket.js';
 import { ticketFrame } from './detect/ticketFrame.js';
@@ -55,9 +54,8 @@ function numberPlaces(boxes) {
 }
 
 async function firstPass(transcript, frame) {
-  const { models, picture } = transcript;
-  const fine = await detectText(models, picture, frame, FINE);
-  const coarse = await detectText(models, picture, frame, COARSE);
+  const fine = await transcript.detect(frame, FINE);
+  const coarse = await transcript.detect(frame, COARSE);
   const boxes = [...fine, ...coarse.filter((box) => !fine.some((other) => likeness(box, other) > 0.7))];
   // These are read however sure the first of them make us: a second ticket's number would be among them.
   const places = numberPlaces(boxes);
@@ -92,7 +90,7 @@ export async function readTicket(models, photo, today) {
     if (transcript.isEnough) break;
     frame = refit(frame, transcript);
     if (pass.isSharpened) transcript.picture = { ...picture, blur: { radius: frame.width * SOFT_FOCUS } };
-    await readBoxes(transcript, await detectText(models, transcript.picture, frame, pass), frame.angle);
+    await readBoxes(transcript, await transcript.detect(frame, pass), frame.angle);
     await lookHarder(transcript);
     await lookAgain(transcript);
   }

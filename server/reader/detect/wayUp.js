@@ -6,11 +6,19 @@ import { readLine } from '../read/readLine.js';
 
 const CLEAR_VOTE = 2.4;
 
-/** From -1 for a line that is surely upright to 1 for one that is surely upside down. */
-export async function flipVote({ flipClassifier }, picture, box) {
+async function chanceOfFlip({ flipClassifier }, picture, box) {
   const part = { ...box, width: Math.min(box.width, 6 * box.height) };
-  const flipped = async (view) => (await flipClassifier(applyTone(cutView(picture, view, 192, 48)))).data[1];
-  return (await flipped(part)) - (await flipped(turn(part, 2)));
+  return (await flipClassifier(applyTone(cutView(picture, part, 192, 48)))).data[1];
+}
+
+/** From -1 for a line that is surely upright to 1 for one that is surely upside down. */
+const flipVote = async (models, picture, box) =>
+  (await chanceOfFlip(models, picture, box)) - (await chanceOfFlip(models, picture, turn(box, 2)));
+
+/** Whether a line's vote would pass `threshold`, which one look often rules out. */
+export async function seemsFlipped(models, picture, box, threshold) {
+  const chance = await chanceOfFlip(models, picture, box);
+  return chance > threshold && chance - (await chanceOfFlip(models, picture, turn(box, 2))) > threshold;
 }
 
 /** The classifier is quick but knows little of Vietnamese lettering, so reading both ways settles a close vote. */

@@ -39,7 +39,7 @@ const endsWithTitle = (text) => TITLE_WORDS.test(text) || findPhrase(text.slice(
 function settingOf(text, { name, start, end, errors }) {
   if (endsWithTitle(text.slice(0, start))) return 'titled';
   const isAlone = text.replace(/^(TP|THANHPHO)/, '').length - (end - start) <= 2;
-  if (isAlone && !PLACE_NAMES.includes(name) && errors < name.length / 5 + (name.length > 5)) return 'alone';
+  if (isAlone && !PLACE_NAMES.includes(name) && errors <= name.length / 3 - 1) return 'alone';
   return errors === 0 && name.length > 3 ? 'passing' : null;
 }
 
@@ -56,20 +56,26 @@ function distinctness({ text, marks }, match) {
   return match.errors > 0 && NAMES.some(isNearlyAsClose) ? AMBIGUOUS : 1;
 }
 
+/** Blanks the words that would pass for parts of Kiên Giang, Tiền Giang, Thừa Thiên Huế or Miền Bắc. */
+function withoutTitles(text) {
+  const blank = (words) => '#'.repeat(words.length);
+  const title = findPhrase(text, TITLE, 1);
+  const untitled = title ? text.replaceAll(text.slice(title.start, title.end), blank) : text;
+  return untitled.replace(/MIEN?N[A-Z]M|MIENTRUNG/g, blank);
+}
+
 const fit = ({ name, errors }) => name.length - 2 * errors;
 const beats = (a, b) => a.start < b.end && b.start < a.end && fit(a) > fit(b);
 
 /** The issuers that a line names, by name or alias. */
 export function namesIn(line) {
   const letters = lettersOf(line);
-  // The title's own letters would pass for parts of Kiên Giang, Tiền Giang and Thừa Thiên Huế.
-  const title = findPhrase(letters.text, TITLE, 1);
-  const searched = title
-    ? letters.text.slice(0, title.start).padEnd(title.end, '#') + letters.text.slice(title.end)
-    : letters.text;
+  const searched = withoutTitles(letters.text);
   const found = NAMES.flatMap((entry) => {
     const place = findPhrase(searched, entry.name, weightsByErrors(entry.name).length - 1);
-    return place ? [{ ...entry, ...place }] : [];
+    if (!place) return [];
+    const blanked = searched.slice(place.start, place.end).search(/[^#]/);
+    return [{ ...entry, ...place, start: place.start + blanked }];
   });
   const best = found.filter((match) => !found.some((other) => beats(other, match)));
   return best.flatMap((match) => {

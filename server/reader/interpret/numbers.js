@@ -15,6 +15,7 @@ export function numbersIn(line) {
     value,
     certainty: leastCertainty(source, index, index + value.length),
     box: boxOf(source, index, index + value.length),
+    isAlone: pattern === ALONE,
   }));
 }
 

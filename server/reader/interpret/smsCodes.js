@@ -30,7 +30,7 @@ export const codesIn = (line) =>
       value: id,
       certainty: leastCertainty(line, start + 'XS'.length, end),
       box: boxOf(line, start, end),
-      isLabelled: true,
+      isLabelled: !lookAlike,
       lookAlike,
     };
   });

@@ -30,12 +30,12 @@ export function judgeIssuer({ issuers }, provenDay) {
   const needed = neededFor(best, isDue(best));
   const lead = best.support - Math.max(0, ...rivals.map((rival) => weight(rival) * (isDue(rival) ? 2 : 1)));
   const [first, second] = best.votes;
-  const isNamedTwice = second?.strength >= 0.3;
+  const isNamedTwice = first.strength >= 0.45 && second?.strength >= 0.3;
   const isSeconded =
     isNamedTwice ||
     first.views.some(({ isDistinctive }) => isDistinctive) ||
     isConfirmed(first, 2, needed.certainty);
-  // A name with no title beside it may be a caption or an agent's stamp.
+  // A name with no title beside it may be a caption or an agent's stamp, and a look-alike code a slip.
   const isUnlabelled = !isNamedTwice && !first.views.some(({ isLabelled }) => isLabelled);
   const isContested =
     rivals.some(({ votes }) => votes[0].strength >= 0.85) ||

@@ -37,7 +37,7 @@ function isAnotherTicket(rival, best) {
   const isMisread = best.votes.some(({ print }) => print === vote.print);
   if (vote.strength < FIRM && (isMisread || !isConfirmed(vote, 2, 0.95))) return false;
   const size = heightOf(vote) / Math.max(...best.votes.map(heightOf));
-  return distance(rival.value, best.value) > 1 || size > 0.65;
+  return distance(rival.value, best.value) > 1 || (size > 0.65 && size < 1.5);
 }
 
 /** A number is proved by two separate prints, in digits or in words, that outweigh any other number. */
@@ -47,12 +47,13 @@ export function judgeNumber(evidence, isNorthern) {
   if (!best) return NOT_FOUND;
   const rivals = tallied.filter((other) => other !== best);
   const lead = best.support - (rivals[0]?.support ?? 0);
-  const isOnlySpelled = best.votes.every(({ views }) => views[0].isSpelled);
+  // A ticket prints its number in digits, on a line of its own; a newspaper under it does not.
+  const isSetApart = best.votes.some(({ views }) => views.some(({ isAlone }) => isAlone));
   const isContested = rivals.some((rival) => isAnotherTicket(rival, best));
   const isPlainlyOther = (rival) =>
     isPrintedTwice(rival) || (isWellRead(rival) && distance(rival.value, best.value) > 2);
   return {
-    ...finding(best.value, lead / TWO_PRINTS, isContested || isOnlySpelled || !isBorneOut(best)),
+    ...finding(best.value, lead / TWO_PRINTS, isContested || !isSetApart || !isBorneOut(best)),
     isCrowded: isPrintedTwice(best) && rivals.some(isPlainlyOther),
   };
 }

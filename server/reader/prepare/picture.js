@@ -72,7 +72,9 @@ function sample(levels, box, width, height, slant) {
  * take them. Strokes that lean by `slant` come out upright, and a picture's `blur` is undone.
  */
 export function cutView({ levels, blur }, box, width, height, slant = 0) {
-  if (!blur) return sample(levels, box, width, height, slant);
+  // Text that is smaller than the smear is past saving, and would need a vast margin.
+  const isHopeless = blur?.shake && Math.hypot(blur.shake.x, blur.shake.y) > box.height;
+  if (!blur || isHopeless) return sample(levels, box, width, height, slant);
   const [zoomX, zoomY] = [width / box.width, height / box.height];
   const taps = deblurringTaps(blur, (line) => {
     const [along, across] = toLocal({ x: 0, y: 0, angle: box.angle }, line);

@@ -46,6 +46,17 @@ test('is not confident of what is not a ticket', async () => {
   }
 });
 
+test('reads nothing, and does not fail, in a picture of absurd size', async () => {
+  for (const [width, height] of [
+    [1, 1],
+    [1600, 2],
+    [3, 1600],
+  ]) {
+    const bytes = await sharp(photo).resize(width, height, { fit: 'fill' }).png().toBuffer();
+    assert.equal((await reader.read(bytes)).confidence, 0);
+  }
+});
+
 test('names the cause of a refusal', async () => {
   const create = { width: 8100, height: 8000, channels: 3, background: '#fff' };
   for (const [bytes, status, cause] of [
