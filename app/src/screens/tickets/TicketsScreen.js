@@ -98,6 +98,9 @@ export function TicketsScreen({ navigation }) {
       <FlashList
         {...usePullToRefresh(checker.run)}
         data={items}
+        // A fling then recycles rows a few at a time, far enough ahead to leave no gap.
+        scrollEventThrottle={50}
+        drawDistance={500}
         renderItem={renderItem}
         keyExtractor={(item) => item.id ?? item}
         getItemType={(item) => item.status ?? 'date'}
