@@ -6,11 +6,14 @@ import { isTicketNumber } from './tickets.js';
 const positionsOf = (number) => [...number].map((_, position) => position);
 
 function tierHits(number, prizes, tiers) {
-  return tiers.flatMap(({ tier, amount, digits }) =>
-    numbersOf(prizes, tier)
-      .filter((drawn) => number.endsWith(drawn))
-      .map((drawn) => ({ tier, amount, drawn, matched: positionsOf(number).slice(-digits) })),
-  );
+  const hits = [];
+  for (const { tier, amount, digits } of tiers) {
+    for (const drawn of numbersOf(prizes, tier)) {
+      if (number.endsWith(drawn))
+        hits.push({ tier, amount, drawn, matched: positionsOf(number).slice(-digits) });
+    }
+  }
+  return hits;
 }
 
 function sixDigitSpecialHits(number, drawn, table) {

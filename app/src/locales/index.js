@@ -12,17 +12,16 @@ i18n.init({
   fallbackLng: 'en',
   initAsync: false,
   showSupportNotice: false,
-  // Texts go into native views and notifications, never into HTML.
-  interpolation: { escapeValue: false },
 });
 
-// Looking a key up is most of a translation's cost, which shows with a thousand tickets, so it is done once.
+// A full translation for each of a thousand tickets is slow, so a text is looked up once and then only filled in.
 function translator(language) {
   const templates = new Map();
   return function t(key, values) {
-    if (!templates.has(key)) templates.set(key, i18n.t(key, { lng: language, returnObjects: true }));
+    if (!templates.has(key))
+      templates.set(key, i18n.t(key, { lng: language, returnObjects: true, skipInterpolation: true }));
     const template = templates.get(key);
-    return values ? i18n.services.interpolator.interpolate(template, values, language, {}) : template;
+    return values ? template.replace(/{{(\w+)}}/g, (_, name) => values[name]) : template;
   };
 }
 

@@ -37,13 +37,13 @@ export function createAnnouncer({ storage, tickets, favourites, prefs, push, tex
   async function announce(subjects, eventOf) {
     const told = [];
     let allowed;
+    function untold(subject) {
+      const event = eventOf(subject);
+      return event && !ledger.holds(event.entry.id) ? event : null;
+    }
     for (const subject of subjects) {
-      const untold = () => {
-        const event = eventOf(subject);
-        return event && !ledger.holds(event.entry.id) ? event : null;
-      };
-      if (allowed === undefined && untold()) allowed = await push.isAllowed();
-      const event = untold();
+      if (allowed === undefined && untold(subject)) allowed = await push.isAllowed();
+      const event = untold(subject);
       if (!event) continue;
       try {
         if (allowed && event.wanted) {
