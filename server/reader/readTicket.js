@@ -15,9 +15,8 @@ const FINE = { side: 480 };
 const LATER_PASSES = [
   { side: 176 },
   { side: 352, tone: 'green' },
-  { side: 704 },
+  { side: 704, isSharpened: true },
   { side: 224, tone: 'redInk' },
-  { side: 544, isSharpened: true },
 ];
 // The radius that sharpening assumes, in ticket widths.
 const SOFT_FOCUS = 0.003;
@@ -89,7 +88,8 @@ export async function readTicket(models, photo, today) {
   for (const pass of LATER_PASSES) {
     if (transcript.isEnough) break;
     frame = refit(frame, transcript);
-    if (pass.isSharpened) transcript.picture = { ...picture, blur: { radius: frame.width * SOFT_FOCUS } };
+    if (pass.isSharpened && !shake)
+      transcript.picture = { ...picture, blur: { radius: frame.width * SOFT_FOCUS } };
     await readBoxes(transcript, await transcript.detect(frame, pass), frame.angle);
     await lookHarder(transcript);
     await lookAgain(transcript);

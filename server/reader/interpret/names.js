@@ -9,6 +9,8 @@ const NAMES = ISSUERS.flatMap((issuer) =>
 // Share of a full witness, by how the name stands in its line.
 const WEIGHT_BY_SETTING = { titled: 1, alone: 0.93, passing: 0.5 };
 const AMBIGUOUS = 0.5;
+// At this weight or less, ordinary words can pass for a name.
+const GUESS = 0.6;
 
 const TITLE = 'KIENTHIET';
 const TITLE_WORDS = /(TH.?[IL1]?ET|T.IET|HIET|K[QO]XS|XSKT|XOSO)(TINH|TP|THANHPHO)?.?$/;
@@ -23,7 +25,7 @@ function weightsByErrors(name) {
   return name.length === 5 ? [1, 0.7] : [1];
 }
 
-/** Where a name differs by one letter from another's of the same day, as Kiên Giang does from Tiền Giang; else -1. */
+/** The one letter that tells a name from another of its day, as Kiên Giang from Tiền Giang; else -1. */
 function tellingLetter(entry) {
   const { name } = entry;
   const twin = NAMES.find(
@@ -37,7 +39,9 @@ const TELLING_LETTERS = new Map(NAMES.map((entry) => [entry.name, tellingLetter(
 const endsWithTitle = (text) => TITLE_WORDS.test(text) || findPhrase(text.slice(-TITLE.length), TITLE, 2);
 
 function settingOf(text, { name, start, end, errors }) {
-  if (endsWithTitle(text.slice(0, start))) return 'titled';
+  // A name that has lost a letter is matched from the title's last one.
+  const starts = errors > 0 ? [start, start + 1] : [start];
+  if (starts.some((at) => endsWithTitle(text.slice(0, at)))) return 'titled';
   const isAlone = text.replace(/^(TP|THANHPHO)/, '').length - (end - start) <= 2;
   if (isAlone && !PLACE_NAMES.includes(name) && errors <= name.length / 3 - 1) return 'alone';
   return errors === 0 && name.length > 3 ? 'passing' : null;
@@ -82,14 +86,12 @@ export function namesIn(line) {
     const setting = settingOf(letters.text, match);
     if (!setting) return [];
     const hasTwin = TELLING_LETTERS.get(match.name) >= 0;
+    const weight = WEIGHT_BY_SETTING[setting] * weightsByErrors(match.name)[match.errors];
     return {
       value: match.id,
-      certainty:
-        WEIGHT_BY_SETTING[setting] *
-        weightsByErrors(match.name)[match.errors] *
-        distinctness({ ...letters, text: searched }, match),
+      certainty: weight * distinctness({ ...letters, text: searched }, match),
       box: boxOf(letters, match.start, match.end),
-      isPassing: setting === 'passing',
+      isGuess: weight <= GUESS,
       lookAlike: hasTwin ? 'name' : null,
       isLabelled: setting === 'titled',
       isDistinctive: setting === 'titled' && match.errors === 0 && !hasTwin,

@@ -18,13 +18,13 @@ function neededFor({ votes }, isDue) {
 
 /**
  * An issuer is proved by its own name or code, which `provenDay` can second but never replace. A place
- * named in passing, as in the artwork's caption, is only a guess.
+ * named in passing, as in the artwork's caption, or barely legible, is only a guess.
  */
 export function judgeIssuer({ issuers }, provenDay) {
   const isDue = ({ value }) => Boolean(provenDay) && issuerDrawsOn(value, provenDay);
   const weight = (issuer) => issuer.support * (provenDay && !isDue(issuer) ? 0.5 : 1);
   const ranked = (sightings) => tally(sightings).sort((a, b) => weight(b) - weight(a));
-  const [best, ...rivals] = ranked(issuers.filter(({ isPassing }) => !isPassing));
+  const [best, ...rivals] = ranked(issuers.filter(({ isGuess }) => !isGuess));
   if (!best) return issuers.length > 0 ? finding(ranked(issuers)[0].value, 0.3) : NOT_FOUND;
 
   const needed = neededFor(best, isDue(best));

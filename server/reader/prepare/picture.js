@@ -29,7 +29,7 @@ export function createPicture(photo) {
   return { levels, whole: { x: width / 2, y: height / 2, width, height, angle: 0 } };
 }
 
-/** Fills one row of the planes from evenly spaced points of a level. Most of the reader's own time is spent here. */
+/** Fills one row of the planes from evenly spaced points of a level. */
 function sampleRow({ pixels, width, height }, planes, from, to, x, y, stepX, stepY) {
   const size = planes.length / 3;
   const stride = width * 3;

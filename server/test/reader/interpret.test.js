@@ -104,8 +104,10 @@ test('Kiên Giang without its first letter is not taken for Tiền Giang', () =>
   }
 });
 
-test('a place in a caption is in passing', () => {
-  assert.equal(firstIn(namesIn, 'CHO NOI CAI RANG - CAN THO').isPassing, true);
+test('a place in a caption, or a barely legible name, is only a guess', () => {
+  assert.equal(firstIn(namesIn, 'CHO NOI CAI RANG - CAN THO').isGuess, true);
+  assert.equal(firstIn(namesIn, 'KQXS SANG NGAY').isGuess, true);
+  assert.equal(firstIn(namesIn, 'KQXS QUANG NGAY').isGuess, false);
 });
 
 test('XSDN and a clipped "gửi" are not Đà Nẵng, which draws on the same day', () => {
