@@ -42,8 +42,9 @@ async function startCluster() {
     throw new Error(
       'These tests need PostgreSQL: install it (apt install postgresql), or set TEST_DATABASE_URL',
     );
-  const folder = mkdtempSync(join(tmpdir(), 'lottery-postgres-'));
   const owner = clusterOwner();
+  // Root's own TMPDIR may be closed to other users.
+  const folder = mkdtempSync(join(owner.uid ? '/tmp' : tmpdir(), 'lottery-postgres-'));
   if (owner.uid) chownSync(folder, owner.uid, owner.gid);
   const run = (program, ...options) =>
     execFileSync(join(programs, program), ['-D', 'data', ...options], {
