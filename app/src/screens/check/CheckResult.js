@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { drawWindow, getStation } from '../../../../rules';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -22,10 +22,24 @@ function useOutcome(ticket, { trySample }) {
   return { result, refresh, outcome: outcomeOf(ticket, { result, trouble, trySample, now: useNow() }) };
 }
 
+// useDeferredValue would not do: React starts on it before the browser has drawn the frame.
+function useAfterNextFrame(value) {
+  const [shown, setShown] = useState();
+  useEffect(() => {
+    let timer;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setShown(value))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [value]);
+  return shown;
+}
+
 export function CheckTable({ ticket, check }) {
   const { result, outcome } = useOutcome(ticket, check);
   // The table is below the fold, so the verdict does not wait for it to be drawn.
-  return <TicketDrawTable result={useDeferredValue(result)} outcome={outcome} />;
+  return <TicketDrawTable result={useAfterNextFrame(result)} outcome={outcome} />;
 }
 
 /** One check of one ticket: asks the server, shows the answer, and offers to save. Mount anew for each check. */
