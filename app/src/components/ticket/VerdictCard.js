@@ -7,7 +7,7 @@ import { useMotion } from '../../styles/motion';
 import { ROW, SPACE, themedStyles, useColours } from '../../styles/theme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
-import { Card, SlideIn } from '../Card';
+import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Notice, SampleNotice } from '../Notice';
 import { ClaimPeriod, useIsClaimable } from './ClaimPeriod';
@@ -119,38 +119,36 @@ export function VerdictCard({ ticket, outcome, photoUri, specialCodes, children 
   }, [isChecking, speak, spoken]);
 
   return (
-    <SlideIn>
-      <Card style={isWin && styles.won}>
-        <View role="alert" style={styles.summary}>
-          {outcome.sample && (
-            <View style={styles.fullWidth}>
-              <SampleNotice />
-            </View>
-          )}
-          {isWin ? (
-            <Win title={title} total={outcome.total} isCelebrated={isClaimable && !outcome.sample} />
-          ) : (
-            <NoWin title={title} look={look} />
-          )}
-          <DigitTiles number={ticket.number} hits={outcome.hits} />
-          <AppText centred variant="strong">
-            {draw}
-          </AppText>
-        </View>
-        {look?.body && <AppText centred>{t(look.body, { time: vietnamTime(start) })}</AppText>}
-        {isWin && <Prizes hits={outcome.hits} specialCodes={specialCodes} />}
-        {hasVerdict(outcome) && (
-          <View style={styles.smallPrint}>
-            {isWin && !outcome.sample && <ClaimPeriod centred variant="strong" drawDate={ticket.drawDate} />}
-            <AppText centred variant="caption" tone="secondary">
-              {isWin ? `${t('verdict.perTicket')}. ${t('verdict.confirm')}` : t('verdict.confirm')}
-            </AppText>
+    <Card style={isWin && styles.won}>
+      <View role="alert" style={styles.summary}>
+        {outcome.sample && (
+          <View style={styles.fullWidth}>
+            <SampleNotice />
           </View>
         )}
-        {photoUri && <TicketPhoto uri={photoUri} height={130} />}
-        {children}
-      </Card>
-    </SlideIn>
+        {isWin ? (
+          <Win title={title} total={outcome.total} isCelebrated={isClaimable && !outcome.sample} />
+        ) : (
+          <NoWin title={title} look={look} />
+        )}
+        <DigitTiles number={ticket.number} hits={outcome.hits} />
+        <AppText centred variant="strong">
+          {draw}
+        </AppText>
+      </View>
+      {look?.body && <AppText centred>{t(look.body, { time: vietnamTime(start) })}</AppText>}
+      {isWin && <Prizes hits={outcome.hits} specialCodes={specialCodes} />}
+      {hasVerdict(outcome) && (
+        <View style={styles.smallPrint}>
+          {isWin && !outcome.sample && <ClaimPeriod centred variant="strong" drawDate={ticket.drawDate} />}
+          <AppText centred variant="caption" tone="secondary">
+            {isWin ? `${t('verdict.perTicket')}. ${t('verdict.confirm')}` : t('verdict.confirm')}
+          </AppText>
+        </View>
+      )}
+      {photoUri && <TicketPhoto uri={photoUri} height={130} />}
+      {children}
+    </Card>
   );
 }
 
