@@ -18,10 +18,9 @@ import {
   tap,
 } from './support/actions.js';
 import { worldsForTests } from './support/suite.js';
+import { CAN_THO, TICKET } from './support/winningTicket.js';
 
 const startWorld = worldsForTests();
-const TICKET = { number: '123456', stationId: 'can-tho', drawDate: WEDNESDAY };
-const CAN_THO = draw('can-tho', WEDNESDAY, { G8: ['56'], DB: ['987001'] });
 
 const ringBell = (page) => page.getByRole('switch', { name: 'Follow Cần Thơ' }).click();
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { draw, WEDNESDAY } from '../server/test/support/draws.js';
+import { WEDNESDAY } from '../server/test/support/draws.js';
 import { renderTicket } from '../server/test/support/renderTicket.js';
 import {
   button,
@@ -15,10 +15,9 @@ import {
   tap,
 } from './support/actions.js';
 import { worldsForTests } from './support/suite.js';
+import { CAN_THO, TICKET } from './support/winningTicket.js';
 
 const startWorld = worldsForTests();
-const TICKET = { number: '123456', stationId: 'can-tho', drawDate: WEDNESDAY };
-const CAN_THO = draw('can-tho', WEDNESDAY, { G8: ['56'], DB: ['987001'] });
 
 test('a check made offline gives no verdict from the cache, and finishes on reconnect', async (t) => {
   const world = await startWorld(t);

@@ -3,7 +3,7 @@ import { DAY_MS, formatDate, getStation, PRIZE_TABLES, vietnamInstant } from '..
 
 const KEPT_MS = 180 * DAY_MS;
 
-export const entryOf = (ticket) => ticket && `${ticket.number} ${ticket.stationId} ${ticket.drawDate}`;
+const entryOf = (ticket) => ticket && `${ticket.number} ${ticket.stationId} ${ticket.drawDate}`;
 const amountOf = ({ status, prizeAmount }) => ({ won: prizeAmount, lost: 0 })[status] ?? null;
 
 /** The winnings, or null for no verdict. Simulated tickets have no nines, so none comes near the Special. */
