@@ -55,7 +55,7 @@ export function resultsStore(db, changeDraws) {
         transaction,
         entries.filter(({ draft }) => draft),
       );
-      const barred = fromFile ? await loadTakenBack(transaction, stored) : [];
+      const barred = fromFile && !correction ? await loadTakenBack(transaction, stored) : [];
       const outcomes = decideResults(entries, stored, { now: turn.now, correction, barred });
       for (const chunk of inChunks(outcomes)) {
         const changes = chunk.filter(isChange);

@@ -17,7 +17,7 @@ export function vietlottStore(db, changeDraws) {
     changeDraws(async (transaction, turn) => {
       const entries = submissions.map((submission) => draftVietlott(submission, turn.now));
       const keys = entries.flatMap(({ key }) => key ?? []);
-      const barred = fromFile ? await earlierVersionsOfAll(transaction, keys) : [];
+      const barred = fromFile && !correction ? await earlierVersionsOfAll(transaction, keys) : [];
       const outcomes = decideVietlott(entries, await allDraws(transaction), { correction, barred });
       for (const changes of inChunks(outcomes.filter(isChange))) {
         await upsert(transaction, 'vietlott_draws', ['game', 'draw_no'], changes.map(toRow));
