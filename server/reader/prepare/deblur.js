@@ -1,6 +1,6 @@
 // A blur is a `shake` along a line `{ x, y }`, or a soft focus of some `radius`, in the photo's pixels.
 // A filter is a list of taps, each of which weighs the two pixels at plus and minus `right`, `down`.
-import { range, sum } from '../maths.js';
+import { clamp, range, sum } from '../maths.js';
 
 // How far the filter reaches to each side, in lengths of the smear.
 const REACH = 2.5;
@@ -64,7 +64,7 @@ function filterRow(source, from, target, to, count, offsets, weights) {
     for (let at = 0; at < offsets.length; at++) {
       value += weights[at] * (source[from + index + offsets[at]] + source[from + index - offsets[at]]);
     }
-    target[to + index] = value < 0 ? 0 : value > 255 ? 255 : value;
+    target[to + index] = clamp(value, 0, 255);
   }
 }
 

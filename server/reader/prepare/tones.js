@@ -1,4 +1,5 @@
 // Each tone turns a view's 0 to 255 planes, in place, into the -1 to 1 that the models expect.
+import { clamp } from '../maths.js';
 
 const CLIPPED_SHARE = 0.01;
 const SAMPLED_EVERY = 7;
@@ -14,8 +15,7 @@ function stretch(values) {
   const middle = (low + high) / 2;
   const gain = 2 / Math.max(NARROWEST_RANGE, high - low);
   for (let index = 0; index < values.length; index++) {
-    const value = (values[index] - middle) * gain;
-    values[index] = value < -1 ? -1 : value > 1 ? 1 : value;
+    values[index] = clamp((values[index] - middle) * gain, -1, 1);
   }
 }
 

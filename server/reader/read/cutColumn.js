@@ -1,4 +1,5 @@
 import { pad, toPhoto } from '../boxes.js';
+import { range } from '../maths.js';
 import { cutView } from '../prepare/picture.js';
 
 const DIGITS = 6;
@@ -9,8 +10,8 @@ const PROFILE = { width: 192, height: 24 };
 function inkProfile(picture, box) {
   const { planes, width, height } = cutView(picture, box, PROFILE.width, PROFILE.height);
   const green = planes.subarray(width * height);
-  return Array.from({ length: width }, (_, step) => {
-    const across = Array.from({ length: height }, (_, row) => green[row * width + step]);
+  return range(width).map((step) => {
+    const across = range(height).map((row) => green[row * width + step]);
     return Math.max(...across) - Math.min(...across);
   });
 }
